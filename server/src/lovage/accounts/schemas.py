@@ -1,0 +1,47 @@
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AfterValidator, EmailStr, StringConstraints
+
+from lovage.schemas import ApiModel
+
+MIN_PASSWORD_LENGTH = 8
+MAX_PASSWORD_LENGTH = 200
+
+# EmailStr strips surrounding spaces.
+Email = Annotated[EmailStr, AfterValidator(str.lower)]
+NewPassword = Annotated[
+    str, StringConstraints(min_length=MIN_PASSWORD_LENGTH, max_length=MAX_PASSWORD_LENGTH)
+]
+
+
+class SignUpInput(ApiModel):
+    email: Email
+    password: NewPassword
+
+
+class SignInInput(ApiModel):
+    email: Email
+    password: Annotated[str, StringConstraints(min_length=1, max_length=MAX_PASSWORD_LENGTH)]
+
+
+class ResetRequestInput(ApiModel):
+    email: Email
+
+
+class ResetConfirmInput(ApiModel):
+    email: Email
+    code: Annotated[str, StringConstraints(min_length=1, max_length=20)]
+    password: NewPassword
+
+
+class Account(ApiModel):
+    id: UUID
+    email: str
+    created_at: datetime
+
+
+class Session(ApiModel):
+    token: str
+    user: Account

@@ -1,0 +1,14 @@
+from datetime import datetime
+
+from sqlalchemy.orm import Mapped, mapped_column
+
+from lovage.accounts.models import UserOwned
+from lovage.clock import get_current_time
+
+
+class MediaFile(UserOwned):
+    __tablename__ = "media_files"
+
+    key: Mapped[str] = mapped_column(primary_key=True)
+    content_type: Mapped[str]
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)

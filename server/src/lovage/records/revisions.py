@@ -1,0 +1,51 @@
+"""The per-user revision, which orders every write to a user's records."""
+
+from uuid import UUID, uuid4
+
+from sqlalchemy import update
+
+from lovage.accounts.models import User
+from lovage.clock import get_current_time
+from lovage.database import db
+from lovage.errors import ApiError
+from lovage.records.live_updates import publish_revision
+from lovage.records.models import Record
+
+
+def increment_revision(user_id: UUID) -> int:
+    """Return the user's next revision, and lock out their other writers until the commit.
+
+    The row lock makes revisions commit in order, so that a pull never skips one. Call this
+    before reading the records that the write depends on.
+    """
+    revision = db.session.scalar(
+        update(User)
+        .where(User.id == user_id, User.deletion_requested_at.is_(None))
+        .values(revision=User.revision + 1)
+        .returning(User.revision),
+        execution_options={"synchronize_session": False},
+    )
+    if revision is None:
+        raise ApiError(401, "account_deleted", "the account was deleted")
+    db.session.info.setdefault("revisions", {})[user_id] = revision
+    return revision
+
+
+def mark_changed(record: Record) -> None:
+    """Make the phones pull a server-side change to `record`. `updated_at` stays as it is."""
+    record.revision = increment_revision(record.user_id)
+
+
+def add_server_record(record: Record) -> None:
+    """Add `record`, which the server created, with a new id."""
+    record.id = uuid4()
+    record.updated_at = get_current_time()
+    mark_changed(record)
+    db.session.add(record)
+
+
+def commit_changes() -> None:
+    """Commit, and tell the connected phones about the revisions of this transaction."""
+    db.session.commit()
+    for user_id, revision in db.session.info.pop("revisions", {}).items():
+        publish_revision(user_id, revision)
