@@ -4,6 +4,7 @@ from lovage.accounts.routes import accounts_blueprint
 from lovage.entitlements.routes import entitlements_blueprint
 from lovage.health.routes import health_blueprint
 from lovage.media.routes import media_blueprint
+from lovage.patterns.routes import patterns_blueprint
 from lovage.sync.routes import sync_blueprint
 
 BLUEPRINTS = [
@@ -11,5 +12,6 @@ BLUEPRINTS = [
     entitlements_blueprint,
     health_blueprint,
     media_blueprint,
+    patterns_blueprint,
     sync_blueprint,
 ]

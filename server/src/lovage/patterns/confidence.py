@@ -1,0 +1,16 @@
+"""The evidence that a link needs before it is reported."""
+
+from lovage.patterns.schemas import Confidence, FlareCounts
+
+POSSIBLE_PROBABILITY = 0.6
+LIKELY_PROBABILITY = 0.9
+
+
+def classify_confidence(probability: float) -> Confidence | None:
+    if probability >= LIKELY_PROBABILITY:
+        return "likely"
+    return "possible" if probability >= POSSIBLE_PROBABILITY else None
+
+
+def has_higher_flare_share(counts: FlareCounts, other: FlareCounts) -> bool:
+    return counts.flare_count * other.total_count > other.flare_count * counts.total_count

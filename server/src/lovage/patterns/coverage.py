@@ -1,0 +1,54 @@
+"""How much a diary holds, and what it lacks for an analysis."""
+
+from typing import NamedTuple
+
+from lovage.patterns.diary import Diary
+from lovage.patterns.schemas import MissingData, MissingDataKind, PatternCoverage
+
+
+class Requirement(NamedTuple):
+    required_count: int
+    noun: str
+    message_template: str
+
+
+REQUIREMENTS: dict[MissingDataKind, Requirement] = {
+    "days": Requirement(7, "day", "Log meals on {remainder}."),
+    "meals": Requirement(15, "meal", "Log {remainder}."),
+    "flares": Requirement(3, "flare", "Log flares if they happen. Patterns need {remainder}."),
+}
+
+
+def compute_coverage(diary: Diary) -> PatternCoverage:
+    return PatternCoverage(
+        first_date=min(diary.logged_dates, default=None),
+        last_date=max(diary.logged_dates, default=None),
+        day_count=len(diary.logged_dates),
+        meal_count=len(diary.meals),
+        flare_count=len(diary.flares),
+    )
+
+
+def list_missing_data(coverage: PatternCoverage) -> list[MissingData]:
+    counts: dict[MissingDataKind, int] = {
+        "days": coverage.day_count,
+        "meals": coverage.meal_count,
+        "flares": coverage.flare_count,
+    }
+    return [
+        describe_missing_data(kind, count)
+        for kind, count in counts.items()
+        if count < REQUIREMENTS[kind].required_count
+    ]
+
+
+def describe_missing_data(kind: MissingDataKind, count: int) -> MissingData:
+    required_count, noun, message_template = REQUIREMENTS[kind]
+    missing_count = required_count - count
+    remainder = f"1 more {noun}" if missing_count == 1 else f"{missing_count} more {noun}s"
+    return MissingData(
+        kind=kind,
+        count=count,
+        required_count=required_count,
+        message=message_template.format(remainder=remainder),
+    )
