@@ -1,17 +1,21 @@
 """Every blueprint that the production API serves."""
 
 from lovage.accounts.routes import accounts_blueprint
+from lovage.articles.routes import articles_blueprint
 from lovage.entitlements.routes import entitlements_blueprint
 from lovage.health.routes import health_blueprint
 from lovage.media.routes import media_blueprint
 from lovage.patterns.routes import patterns_blueprint
+from lovage.meditations.routes import meditations_blueprint
 from lovage.sync.routes import sync_blueprint
 
 BLUEPRINTS = [
     accounts_blueprint,
+    articles_blueprint,
     entitlements_blueprint,
     health_blueprint,
     media_blueprint,
     patterns_blueprint,
+    meditations_blueprint,
     sync_blueprint,
 ]

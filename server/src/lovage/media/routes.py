@@ -6,6 +6,8 @@ from lovage.errors import ApiError
 from lovage.media.photos import reencode_photo
 from lovage.media.schemas import MediaInput, StoredMedia
 from lovage.media.storage import get_media_file, get_media_path, store_media_file
+from lovage.meditations.audio import send_session_audio
+from lovage.meditations.library import find_session_by_audio_key
 from lovage.rate_limits import get_user_key, limiter
 
 MAX_UPLOAD_BYTES = 10 * 1024 * 1024
@@ -39,6 +41,9 @@ def upload_media(body: MediaInput) -> StoredMedia:
 @media_blueprint.get("/media/<key>")
 @media_blueprint.output(FileSchema(), content_type="application/octet-stream")
 def download_media(key: str) -> Response:
+    """Return the caller's upload or, to a subscriber, meditation audio. Supports Range."""
+    if meditation_session := find_session_by_audio_key(key):
+        return send_session_audio(meditation_session)
     media_file = get_media_file(get_current_user().id, key)
     response = send_file(get_media_path(media_file), mimetype=media_file.content_type)
     response.cache_control.private = True
