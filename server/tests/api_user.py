@@ -64,3 +64,8 @@ class ApiUser(FlaskClient):
 def sign_up(app, email=None):
     credentials = {"email": email or f"{uuid4().hex}@example.com", "password": PASSWORD}
     return ApiUser(app, app.test_client().post("/auth/signup", json=credentials).json)
+
+
+def sign_in(app, email):
+    credentials = {"email": email, "password": PASSWORD}
+    return ApiUser(app, app.test_client().post("/auth/signin", json=credentials).json)

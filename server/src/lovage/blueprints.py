@@ -2,6 +2,7 @@
 
 from lovage.accounts.routes import accounts_blueprint
 from lovage.articles.routes import articles_blueprint
+from lovage.deletion.routes import deletion_blueprint
 from lovage.entitlements.routes import entitlements_blueprint
 from lovage.health.routes import health_blueprint
 from lovage.media.routes import media_blueprint
@@ -12,6 +13,7 @@ from lovage.sync.routes import sync_blueprint
 BLUEPRINTS = [
     accounts_blueprint,
     articles_blueprint,
+    deletion_blueprint,
     entitlements_blueprint,
     health_blueprint,
     media_blueprint,

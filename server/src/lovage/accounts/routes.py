@@ -9,15 +9,29 @@ from lovage.accounts.models import User
 from lovage.accounts.password_reset import reset_password, send_reset_code
 from lovage.database import db
 from lovage.errors import ApiError
+from lovage.profiles.models import Profile
+from lovage.profiles.schemas import DEFAULT_RISK_TIME
 from lovage.rate_limits import get_email_key, limiter
 
 accounts_blueprint = APIBlueprint("accounts", __name__)
 
 
+def build_account(user: User) -> schemas.Account:
+    profile = db.session.scalar(select(Profile).filter_by(user_id=user.id))
+    return schemas.Account(
+        id=user.id,
+        email=user.email,
+        created_at=user.created_at,
+        risk_time=profile.risk_time if profile else DEFAULT_RISK_TIME,
+        disclaimer_accepted_at=profile.disclaimer_accepted_at if profile else None,
+        deletion_requested_at=user.deletion_requested_at,
+    )
+
+
 def start_session(user: User) -> schemas.Session:
     token = create_token(user)
     db.session.commit()
-    return schemas.Session(token=token, user=schemas.Account.model_validate(user))
+    return schemas.Session(token=token, user=build_account(user))
 
 
 @accounts_blueprint.post("/auth/signup")

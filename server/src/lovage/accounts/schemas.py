@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, EmailStr, StringConstraints
+from pydantic import AfterValidator, EmailStr, Field, StringConstraints
 
 from lovage.schemas import ApiModel
 
@@ -40,6 +40,9 @@ class Account(ApiModel):
     id: UUID
     email: str
     created_at: datetime
+    risk_time: str
+    disclaimer_accepted_at: datetime | None = Field(description="Null until onboarding is done.")
+    deletion_requested_at: datetime | None
 
 
 class Session(ApiModel):

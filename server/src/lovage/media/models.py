@@ -12,3 +12,5 @@ class MediaFile(UserOwned):
     key: Mapped[str] = mapped_column(primary_key=True)
     content_type: Mapped[str]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    # The last time that a record dropped its reference to this file, or the time of the upload.
+    released_at: Mapped[datetime] = mapped_column(default=get_current_time)

@@ -51,6 +51,13 @@ def check_references(collection: Collection[Any], user_id: UUID, values: dict[st
         get_media_file(user_id, values[collection.media_field])
 
 
+def release_media(collection: Collection[Any], record: Record) -> None:
+    """Restart the retention period of the upload that `record` may be about to drop."""
+    key = getattr(record, collection.media_field) if collection.media_field else None
+    if key:
+        get_media_file(record.user_id, key).released_at = get_current_time()
+
+
 def flush_record(collection: Collection[Any], record: Record) -> None:
     if collection.before_write:
         with db.session.no_autoflush:
@@ -86,6 +93,8 @@ def put_record(
     if isinstance(stored, Tombstone):
         db.session.delete(stored)
         stored = None
+    elif stored:
+        release_media(collection, stored)
     record: Record = stored or collection.model(user_id=user_id, id=record_id)
     for field, value in values.items():
         if stored is None or field not in collection.immutable_fields:
@@ -122,6 +131,7 @@ def delete_record(
 
     if stored and not isinstance(stored, Tombstone):
         delete_children(collection, stored, updated_at)
+        release_media(collection, stored)
         db.session.delete(stored)
         db.session.flush()
         if collection.after_change:
