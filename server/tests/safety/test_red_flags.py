@@ -1,0 +1,31 @@
+import re
+from typing import get_args
+
+import pytest
+
+from lovage.safety.red_flags import RULES, RedFlag, build_red_flag_prompt, find_red_flags
+from tests.shared_fixtures import load_cases
+
+
+@pytest.mark.parametrize("case", load_cases("red-flags"), ids=lambda case: case["text"])
+def test_find_red_flags_returns_expected_flags(case):
+    assert find_red_flags(case["text"]) == case["expectedFlags"]
+
+
+@pytest.mark.parametrize("case", load_cases("red-flag-prompts"))
+def test_build_red_flag_prompt_returns_expected_prompt(case):
+    assert build_red_flag_prompt(case["flags"]) == case["expectedPrompt"]
+
+
+def test_content_defines_every_flag_of_the_api():
+    assert tuple(rule.flag for rule in RULES) == get_args(RedFlag)
+
+
+def test_patterns_use_only_syntax_that_python_and_hermes_share():
+    # Named groups, lookbehind, inline flags, possessive quantifiers, {,n} and other escapes.
+    unshared_syntax = re.compile(r"\(\?[^:!=]|[*+?}]\+|\{,|\\[^bdw]")
+    sources = [
+        pattern.pattern for rule in RULES for pattern in rule.patterns + rule.ignored_patterns
+    ]
+
+    assert [source for source in sources if unshared_syntax.search(source)] == []
