@@ -1,0 +1,91 @@
+"""Deciding which foods a negation or a substitute applies to. omissions.ts has the same rules."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, field
+
+from lovage.foods.catalog import Food
+from lovage.foods.mentions import Term
+from lovage.foods.words import CLAUSE_SEPARATORS, includes_phrase
+
+# These end the noun phrase that "gluten-free" describes.
+PHRASE_SEPARATORS = CLAUSE_SEPARATORS | {"and", "or", "with", "w", "on", "in", "plus", "then"}
+# A clause with one of these offers a change and does not state it: "gluten-free on request".
+OFFER_WORDS = frozenset({"available", "option", "options", "optional", "request", "ask", "can"})
+
+
+@dataclass
+class StatedFood:
+    """A food that the text names, and what the text leaves out of it."""
+
+    food: Food
+    text: str
+    term_index: int
+    clause_index: int
+    # Each set has food names, group ids and tag ids.
+    # "no onion": removed from a dish's usual ingredients.
+    omitted_keys: set[str] = field(default_factory=set)
+    # "gluten-free": also removed from the food itself.
+    free_from_keys: set[str] = field(default_factory=set)
+    # "with oat milk": the usual ingredients that a substitute replaces, by exact name.
+    replaced_names: set[str] = field(default_factory=set)
+
+
+def list_stated_foods(terms: Sequence[Term]) -> list[StatedFood]:
+    clause_indexes = list_clause_indexes(terms)
+    offer_clauses = {
+        clause_indexes[index] for index, term in enumerate(terms) if term.text in OFFER_WORDS
+    }
+    stated_foods = [
+        StatedFood(term.food, term.text, index, clause_indexes[index])
+        for index, term in enumerate(terms)
+        if term.food and not term.negation
+    ]
+    for index, term in enumerate(terms):
+        is_change = term.negation or (term.food and term.food.replaces)
+        if not is_change or clause_indexes[index] in offer_clauses:
+            continue
+        others = [stated for stated in stated_foods if stated.term_index != index]
+        described = list_described_foods(terms, index, others) if term.negation == "suffix" else []
+        apply_change(term, described or list_foods_in_scope(clause_indexes[index], others))
+    return stated_foods
+
+
+def list_clause_indexes(terms: Sequence[Term]) -> list[int]:
+    clause_indexes = []
+    clause_index = 0
+    for term in terms:
+        clause_index += term.text in CLAUSE_SEPARATORS
+        clause_indexes.append(clause_index)
+    return clause_indexes
+
+
+def list_described_foods(
+    terms: Sequence[Term], start: int, candidates: list[StatedFood]
+) -> list[StatedFood]:
+    """Return the `candidates` in the noun phrase after the first "free" that follows `start`."""
+    end = next(index for index in range(start, len(terms)) if terms[index].text == "free")
+    while end < len(terms) and terms[end].text not in PHRASE_SEPARATORS:
+        end += 1
+    return [stated for stated in candidates if start < stated.term_index < end]
+
+
+def list_foods_in_scope(clause_index: int, candidates: list[StatedFood]) -> list[StatedFood]:
+    """Return the `candidates` in the clause; if it has none, those before it; failing that, all."""
+    return (
+        [stated for stated in candidates if stated.clause_index == clause_index]
+        or [stated for stated in candidates if stated.clause_index < clause_index]
+        or candidates
+    )
+
+
+def apply_change(term: Term, targets: list[StatedFood]) -> None:
+    key = term.food.name if term.food else term.text
+    for target in targets:
+        if term.negation == "suffix":
+            target.free_from_keys.add(key)
+        elif term.negation == "prefix":
+            # "Burger and onion rings, no onion" leaves the onion in the rings.
+            if not includes_phrase(target.text, term.text):
+                target.omitted_keys.add(key)
+        elif term.food:
+            target.replaced_names.update(term.food.replaces)
