@@ -6,9 +6,10 @@ from lovage.deletion.routes import deletion_blueprint
 from lovage.entitlements.routes import entitlements_blueprint
 from lovage.health.routes import health_blueprint
 from lovage.media.routes import media_blueprint
-from lovage.patterns.routes import patterns_blueprint
 from lovage.meditations.routes import meditations_blueprint
+from lovage.patterns.routes import patterns_blueprint
 from lovage.sync.routes import sync_blueprint
+from lovage.toilets.routes import toilets_blueprint
 
 BLUEPRINTS = [
     accounts_blueprint,
@@ -20,4 +21,5 @@ BLUEPRINTS = [
     patterns_blueprint,
     meditations_blueprint,
     sync_blueprint,
+    toilets_blueprint,
 ]

@@ -1,0 +1,66 @@
+"""Search of localities and named toilets, on PostgreSQL's built-in full-text index."""
+
+from collections.abc import Sequence
+
+from sqlalchemy import case, func, literal, or_, select
+
+from lovage.database import db
+from lovage.toilets.models import Place
+from lovage.toilets.normalization import normalize_text
+
+MIN_PREFIX_LENGTH = 2
+# A match on an alias or a later word outranks one on the start of a name only when its
+# population is 20 times larger: "cologne" finds Köln first, and "york" finds York.
+INDIRECT_MATCH_WEIGHT = 0.05
+
+# Values are tsquery expressions.
+SYNONYMS = {
+    "st": "saint | sankt",
+    "saint": "st",
+    "sankt": "st",
+    "mt": "mount",
+    "hbf": "hauptbahnhof",
+    "hauptbahnhof": "hbf",
+    "uk": "united & kingdom",
+    "us": "united & states",
+    "usa": "united & states",
+}
+
+
+def build_tsquery(search_text: str) -> str:
+    """Require every word, and at least one in a name or alias, which have weight A."""
+    wildcard = "*" if len(search_text) >= MIN_PREFIX_LENGTH else ""
+    words = list(dict.fromkeys(search_text.split()))
+    terms = [f"{word}:{wildcard}AD | {SYNONYMS.get(word, word)}" for word in words]
+    name_term = " | ".join(f"{word}:{wildcard}A" for word in words)
+    return " & ".join(f"({term})" for term in [*terms, name_term])
+
+
+def find_places(query: str, limit: int) -> Sequence[Place]:
+    """Return the places that match `query`: exact matches first, then by population."""
+    search_text = normalize_text(query)
+    if not search_text:
+        return []
+
+    is_exact_match = or_(
+        Place.search_name == search_text, Place.search_aliases.contains(f"|{search_text}|")
+    )
+    is_direct_match = or_(
+        Place.search_name.startswith(search_text),
+        # The name followed by its context, as in "paris texas".
+        literal(search_text).startswith(Place.search_name + " "),
+    )
+    weight = case((is_direct_match, 1.0), else_=INDIRECT_MATCH_WEIGHT)
+    tsquery = func.to_tsquery("simple", build_tsquery(search_text))
+    return db.session.scalars(
+        select(Place)
+        .where(Place.search_vector.bool_op("@@")(tsquery))
+        .order_by(
+            is_exact_match.desc(),
+            # A toilet's population is 0.
+            ((Place.population + 1) * weight).desc(),
+            func.length(Place.search_name),
+            Place.id,
+        )
+        .limit(limit)
+    ).all()
