@@ -8,6 +8,7 @@ from lovage.health.routes import health_blueprint
 from lovage.media.routes import media_blueprint
 from lovage.meditations.routes import meditations_blueprint
 from lovage.patterns.routes import patterns_blueprint
+from lovage.recipes.routes import recipes_blueprint
 from lovage.sync.routes import sync_blueprint
 from lovage.toilets.routes import toilets_blueprint
 
@@ -20,6 +21,7 @@ BLUEPRINTS = [
     media_blueprint,
     patterns_blueprint,
     meditations_blueprint,
+    recipes_blueprint,
     sync_blueprint,
     toilets_blueprint,
 ]
