@@ -112,6 +112,16 @@ def test_delete_ignores_older_updated_at(user):
     assert user.list_records("meals") == [meal]
 
 
+def test_ignored_delete_repeats_record_in_next_pull(user):
+    meal = user.create_record("meals")
+    cursor = user.get("/sync").json["cursor"]
+
+    user.delete_record("meals", meal["id"], get_timestamp(minutes=-1))
+
+    [change] = user.get(f"/sync?cursor={cursor}").json["changes"]
+    assert change["record"] == meal
+
+
 def test_delete_leaves_tombstones_for_children(user):
     flare = user.create_record("flares")
     message = user.create_record("flare-support-messages", flareId=flare["id"])

@@ -127,6 +127,8 @@ def delete_record(
     stored = find_stored(collection, user_id, record_id)
     updated_at = clamp_timestamp(updated_at)
     if stored and (not is_first_attempt or updated_at < stored.updated_at):
+        # The response has no body, so the phone learns the winner from its next pull.
+        stored.revision = revision
         return
 
     if stored and not isinstance(stored, Tombstone):
