@@ -22,6 +22,11 @@ class BoundingBox(NamedTuple):
     east: float
 
 
+def round_position(position: Position) -> Position:
+    """Round to 1 cm. PostgreSQL raises an underflow error on the square of a tiny difference."""
+    return Position(round(position.lat, 7), round(position.lng, 7))
+
+
 def compute_bounding_boxes(center: Position, radius_metres: float) -> list[BoundingBox]:
     """Return the box that contains the circle, or two where it crosses the 180th meridian."""
     # The extra metre keeps a point on the circle inside the box despite rounding errors.

@@ -1,7 +1,8 @@
 from apiflask import APIBlueprint
 
+from lovage.toilets.commands import import_toilets, list_datasets, remove_dataset, seed_toilets
 from lovage.toilets.credits import GEONAMES_CREDIT, list_credits
-from lovage.toilets.geometry import Position
+from lovage.toilets.geometry import Position, round_position
 from lovage.toilets.models import Toilet
 from lovage.toilets.nearest import find_nearest_toilets, is_in_coverage
 from lovage.toilets.place_search import find_places
@@ -14,7 +15,11 @@ from lovage.toilets.schemas import (
     ToiletQuery,
 )
 
-toilets_blueprint = APIBlueprint("toilets", __name__)
+toilets_blueprint = APIBlueprint("toilets", __name__, cli_group="toilets")
+toilets_blueprint.cli.add_command(import_toilets)
+toilets_blueprint.cli.add_command(list_datasets)
+toilets_blueprint.cli.add_command(remove_dataset)
+toilets_blueprint.cli.add_command(seed_toilets)
 
 
 def serialize_toilet(toilet: Toilet, distance_metres: float) -> NearbyToilet:
@@ -37,7 +42,7 @@ def serialize_toilet(toilet: Toilet, distance_metres: float) -> NearbyToilet:
 @toilets_blueprint.output(NearbyToiletList)
 def list_toilets(query: ToiletQuery) -> NearbyToiletList:
     """List the toilets within `radius` metres, nearest first, with their sources' credits."""
-    origin = Position(query.lat, query.lng)
+    origin = round_position(Position(query.lat, query.lng))
     nearest = find_nearest_toilets(origin, query.radius, query.limit)
     return NearbyToiletList(
         items=[serialize_toilet(toilet, distance) for toilet, distance in nearest],
