@@ -8,6 +8,7 @@ from werkzeug.serving import make_server
 
 from dev.app import create_app
 from dev.postgres import create_database_if_missing, get_database_url
+from lovage.toilets.bundled_data import seed_bundled_data
 
 
 def main() -> None:
@@ -15,6 +16,7 @@ def main() -> None:
     app = create_app()
     with app.app_context():
         flask_migrate.upgrade()
+        seed_bundled_data()
 
     # The access log prints query strings, which hold coordinates.
     logging.getLogger("werkzeug").setLevel(logging.WARNING)
