@@ -6,13 +6,19 @@ from dev import postgres
 from lovage.app import create_app
 from lovage.database import db
 from lovage.entitlements.access import grant_entitlement
+from lovage.rate_limits import limiter
 from lovage.settings import Settings
 from tests.api_user import sign_up
+from tests.smtp_server import serve_smtp
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None)
 hypothesis_settings.load_profile("seeded")
 
-CONFIG_OVERRIDES = {"RATELIMIT_ENABLED": False, "CELERY": {"task_always_eager": True}}
+CONFIG_OVERRIDES = {
+    "PROPAGATE_EXCEPTIONS": True,
+    "RATELIMIT_ENABLED": False,
+    "CELERY": {"task_always_eager": True},
+}
 
 
 @pytest.fixture(scope="session")
@@ -58,6 +64,30 @@ def app(migrated_app):
         for table in reversed(db.metadata.sorted_tables):
             db.session.execute(table.delete())
         db.session.commit()
+
+
+@pytest.fixture
+def create_app_variant(app, settings):
+    """A factory of further apps on the same database, with the given configuration keys."""
+    variants = []
+
+    def create_variant(**config):
+        variants.append(create_app(settings, config_overrides=CONFIG_OVERRIDES | config))
+        return variants[-1]
+
+    yield create_variant
+    for variant in variants:
+        with variant.app_context():
+            db.engine.dispose()
+    # The limiter and the default Celery app are global to the process.
+    limiter.enabled = False
+    app.extensions["celery"].set_default()
+
+
+@pytest.fixture
+def mailbox():
+    with serve_smtp() as mailbox:
+        yield mailbox
 
 
 @pytest.fixture

@@ -13,7 +13,10 @@ from lovage.accounts.authentication import configure_authentication
 from lovage.blueprints import BLUEPRINTS
 from lovage.database import db, parse_database_url
 from lovage.errors import register_error_handlers
-from lovage.jobs import create_celery_app
+from lovage.jobs import build_celery_config, create_celery_app
+from lovage.json_provider import ApiJsonProvider
+from lovage.log_redaction import enable_log_redaction
+from lovage.mail import SmtpMail
 from lovage.openapi import configure_openapi
 from lovage.rate_limits import limiter
 from lovage.records.live_updates import configure_live_updates
@@ -21,6 +24,8 @@ from lovage.settings import Settings
 
 MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
 MAX_JSON_BYTES = 1024 * 1024
+# In seconds. A request continues without Redis after these.
+REDIS_TIMEOUTS = {"socket_timeout": 0.25, "socket_connect_timeout": 0.25}
 
 
 def build_config(settings: Settings) -> dict[str, Any]:
@@ -35,7 +40,9 @@ def build_config(settings: Settings) -> dict[str, Any]:
             "connect_args": {"connect_timeout": 5, "options": "-c timezone=UTC"},
         },
         "RATELIMIT_STORAGE_URI": settings.redis_url or "memory://",
-        "CELERY": {"broker_url": settings.redis_url, "task_ignore_result": True},
+        "RATELIMIT_STORAGE_OPTIONS": REDIS_TIMEOUTS,
+        "LIVE_UPDATES_REDIS_OPTIONS": REDIS_TIMEOUTS,
+        "CELERY": build_celery_config(settings.redis_url),
     }
 
 
@@ -45,14 +52,16 @@ def create_app(
     mail: Mail | None = None,
     config_overrides: Mapping[str, Any] | None = None,
 ) -> APIFlask:
+    enable_log_redaction()
     app = APIFlask("lovage", title="Lovage API", version="1.0.0", docs_path=None)
+    app.json = ApiJsonProvider(app)
     app.config.update(build_config(settings))
     app.config.update(config_overrides or {})
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=settings.trusted_proxy_count)  # type: ignore[method-assign]
 
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
-    mail_sender = mail or Mail()
+    mail_sender = mail or SmtpMail()
     mail_sender.init_app(app)
     app.extensions["mail_sender"] = mail_sender
     app.extensions["celery"] = create_celery_app(app)

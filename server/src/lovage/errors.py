@@ -3,7 +3,10 @@
 from typing import Any
 
 from apiflask import APIFlask, HTTPError
+from flask import request
+from kombu.exceptions import OperationalError as BrokerError
 from sqlalchemy.exc import OperationalError
+from werkzeug.exceptions import RequestEntityTooLarge
 from werkzeug.http import HTTP_STATUS_CODES
 
 ErrorResponse = tuple[dict[str, Any], int, Any]
@@ -48,7 +51,17 @@ def format_error(error: HTTPError) -> ErrorResponse:
 def register_error_handlers(app: APIFlask) -> None:
     app.error_processor(format_error)
 
+    @app.errorhandler(RequestEntityTooLarge)
+    def handle_oversized_body(_error: RequestEntityTooLarge) -> ErrorResponse:
+        message = f"request body must be at most {request.max_content_length} bytes"
+        return format_error(ApiError(413, "body_too_large", message))
+
     @app.errorhandler(OperationalError)
     def handle_database_outage(error: OperationalError) -> ErrorResponse:
         app.logger.error("database operation failed with %s", type(error.orig).__name__)
         return format_error(ApiError(503, "database_unavailable", "the database is unavailable"))
+
+    @app.errorhandler(BrokerError)
+    def handle_broker_outage(_error: BrokerError) -> ErrorResponse:
+        app.logger.error("publishing a task to the broker failed")
+        return format_error(ApiError(503, "broker_unavailable", "the task broker is unavailable"))

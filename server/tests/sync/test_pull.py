@@ -53,3 +53,10 @@ def test_list_pages_with_next_cursor(user):
 
     assert first_page["items"] + second_page["items"] == meals
     assert second_page["nextCursor"] is None
+
+
+def test_sync_cursor_passes_revision_of_ignored_write(user):
+    meal = user.create_record("meals")
+    user.put_record("meals", meal["id"], updatedAt=meal["updatedAt"])
+
+    assert user.get("/sync").json["cursor"] == 2

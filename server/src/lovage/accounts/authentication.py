@@ -29,6 +29,11 @@ def get_current_user() -> User:
     return cast(User, flask_jwt_extended.get_current_user())
 
 
+def lock_user(email: str) -> User | None:
+    """Return the account with `email`, locked so that sign-in, reset and deletion serialize."""
+    return db.session.scalar(select(User).filter_by(email=email).with_for_update())
+
+
 def create_token(user: User) -> str:
     """Add a session for `user` and return its token. The caller commits."""
     session = UserSession(user_id=user.id, id=uuid4())

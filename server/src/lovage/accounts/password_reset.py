@@ -9,12 +9,13 @@ from flask import current_app
 from flask_mail import Message
 from sqlalchemy import select
 
-from lovage.accounts.authentication import revoke_all_sessions
+from lovage.accounts.authentication import lock_user, revoke_all_sessions
 from lovage.accounts.hashing import hash_secret, verify_secret
 from lovage.accounts.models import ResetCode, User
 from lovage.clock import get_current_time
 from lovage.database import db
 from lovage.errors import ApiError
+from lovage.records.live_updates import unsubscribe_sockets
 
 CODE_LIFETIME_MINUTES = 15
 MAX_ATTEMPT_COUNT = 5
@@ -26,7 +27,7 @@ def send_reset_code(email: str) -> None:
 
     The lookup is part of the task, so that the response time is the same for an unknown `email`.
     """
-    user = db.session.scalar(select(User).filter_by(email=email).with_for_update())
+    user = lock_user(email)
     if user is None:
         return
     code = f"{secrets.randbelow(1_000_000):06}"
@@ -46,28 +47,30 @@ def send_reset_code(email: str) -> None:
     current_app.extensions["mail_sender"].send(message)
 
 
-def reset_password(email: str, code: str, password: str) -> User:
-    """Redeem `code`, set `password` and revoke every session. The caller commits."""
-    reset_code = db.session.scalar(
-        select(ResetCode)
-        .join(User)
-        .where(
-            User.email == email,
+def find_valid_code(user: User) -> ResetCode | None:
+    return db.session.scalar(
+        select(ResetCode).where(
+            ResetCode.user_id == user.id,
             ResetCode.expires_at > get_current_time(),
             ResetCode.attempt_count < MAX_ATTEMPT_COUNT,
         )
-        .with_for_update(of=ResetCode)
     )
+
+
+def reset_password(email: str, code: str, password: str) -> User:
+    """Redeem `code`, set `password` and revoke every session. The caller commits."""
+    user = lock_user(email)
+    reset_code = find_valid_code(user) if user else None
     digits = re.sub(r"\D", "", code)
     is_match = verify_secret(digits, reset_code.code_hash if reset_code else None)
-    if reset_code is None or not is_match:
+    if user is None or reset_code is None or not is_match:
         if reset_code is not None:
             reset_code.attempt_count += 1
             db.session.commit()
         raise ApiError(422, "invalid_reset_code", "code is incorrect, expired or already used")
 
-    user = db.session.get_one(User, reset_code.user_id)
     user.password_hash = hash_secret(password)
     db.session.delete(reset_code)
     revoke_all_sessions(user)
+    unsubscribe_sockets(user.id)
     return user

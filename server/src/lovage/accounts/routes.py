@@ -3,7 +3,12 @@ from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 
 from lovage.accounts import schemas
-from lovage.accounts.authentication import allow_anonymous, create_token, revoke_current_session
+from lovage.accounts.authentication import (
+    allow_anonymous,
+    create_token,
+    lock_user,
+    revoke_current_session,
+)
 from lovage.accounts.hashing import hash_secret, verify_secret
 from lovage.accounts.models import User
 from lovage.accounts.password_reset import reset_password, send_reset_code
@@ -11,7 +16,7 @@ from lovage.database import db
 from lovage.errors import ApiError
 from lovage.profiles.models import Profile
 from lovage.profiles.schemas import DEFAULT_RISK_TIME
-from lovage.rate_limits import get_email_key, limiter
+from lovage.rate_limits import get_email_and_address_key, get_email_key, is_unauthorized, limiter
 
 accounts_blueprint = APIBlueprint("accounts", __name__)
 
@@ -52,11 +57,12 @@ def sign_up(body: schemas.SignUpInput) -> schemas.Session:
 @accounts_blueprint.post("/auth/signin")
 @allow_anonymous
 @limiter.limit("60 per minute")
-@limiter.limit("10 per 15 minutes", key_func=get_email_key)
+@limiter.limit("10 per 15 minutes", key_func=get_email_and_address_key, deduct_when=is_unauthorized)
+@limiter.limit("100 per hour", key_func=get_email_key, deduct_when=is_unauthorized)
 @accounts_blueprint.input(schemas.SignInInput, arg_name="body")
 @accounts_blueprint.output(schemas.Session)
 def sign_in(body: schemas.SignInInput) -> schemas.Session:
-    user = db.session.scalar(select(User).filter_by(email=body.email))
+    user = lock_user(body.email)
     is_match = verify_secret(body.password, user.password_hash if user else None)
     if user is None or not is_match:
         raise ApiError(401, "invalid_credentials", "email or password is incorrect")
@@ -74,7 +80,7 @@ def sign_out() -> str:
 @accounts_blueprint.post("/auth/reset-request")
 @allow_anonymous
 @limiter.limit("30 per hour")
-@limiter.limit("5 per hour", key_func=get_email_key)
+@limiter.limit("5 per hour; 15 per day", key_func=get_email_key)
 @accounts_blueprint.input(schemas.ResetRequestInput, arg_name="body")
 @accounts_blueprint.output({}, status_code=204)
 def request_password_reset(body: schemas.ResetRequestInput) -> str:

@@ -16,22 +16,23 @@ NewPassword = Annotated[
 ]
 
 
-class SignUpInput(ApiModel):
+class EmailInput(ApiModel):
     email: Email
+
+
+class SignUpInput(EmailInput):
     password: NewPassword
 
 
-class SignInInput(ApiModel):
-    email: Email
+class SignInInput(EmailInput):
     password: Annotated[str, StringConstraints(min_length=1, max_length=MAX_PASSWORD_LENGTH)]
 
 
-class ResetRequestInput(ApiModel):
-    email: Email
+class ResetRequestInput(EmailInput):
+    pass
 
 
-class ResetConfirmInput(ApiModel):
-    email: Email
+class ResetConfirmInput(EmailInput):
     code: Annotated[str, StringConstraints(min_length=1, max_length=20)]
     password: NewPassword
 

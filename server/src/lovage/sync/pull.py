@@ -61,9 +61,12 @@ def read_change_page(user: User, cursor: int, limit: int) -> ChangePage:
         db.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
         revisions = list_next_revisions(user.id, cursor, limit + 1)
     changes = list_changes(user.id, revisions[:limit]) if revisions else []
+    last_revision = changes[-1].revision if changes else cursor
+    has_more = len(revisions) > limit
     return ChangePage(
         changes=changes,
-        cursor=changes[-1].revision if changes else cursor,
-        has_more=len(revisions) > limit,
+        # A write that lost a conflict has a revision but no change. The last page skips those.
+        cursor=last_revision if has_more else max(last_revision, user.revision),
+        has_more=has_more,
         server_time=get_current_time(),
     )
