@@ -36,9 +36,9 @@ def mark_changed(record: Record) -> None:
     record.revision = increment_revision(record.user_id)
 
 
-def add_server_record(record: Record) -> None:
-    """Add `record`, which the server created, with a new id."""
-    record.id = uuid4()
+def add_server_record(record: Record, record_id: UUID | None = None) -> None:
+    """Add `record`, which the server created, under `record_id` or a new id."""
+    record.id = record_id or uuid4()
     record.updated_at = get_current_time()
     mark_changed(record)
     db.session.add(record)
