@@ -333,6 +333,11 @@ def upgrade() -> None:
         sa.Column("role", sa.Text(), nullable=False),
         sa.Column("text", sa.Text(), nullable=False),
         sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reply_to_id", sa.Uuid(), nullable=True),
+        sa.Column("red_flags", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("is_crisis", sa.Boolean(), nullable=False),
+        sa.Column("quick_replies", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("shortcuts", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.CheckConstraint(

@@ -4,6 +4,7 @@ from lovage.accounts.routes import accounts_blueprint
 from lovage.articles.routes import articles_blueprint
 from lovage.deletion.routes import deletion_blueprint
 from lovage.entitlements.routes import entitlements_blueprint
+from lovage.flare_support.routes import flare_support_blueprint
 from lovage.health.routes import health_blueprint
 from lovage.media.routes import media_blueprint
 from lovage.meditations.routes import meditations_blueprint
@@ -11,12 +12,14 @@ from lovage.patterns.routes import patterns_blueprint
 from lovage.recipes.routes import recipes_blueprint
 from lovage.sync.routes import sync_blueprint
 from lovage.toilets.routes import toilets_blueprint
+from lovage.voice.routes import voice_blueprint
 
 BLUEPRINTS = [
     accounts_blueprint,
     articles_blueprint,
     deletion_blueprint,
     entitlements_blueprint,
+    flare_support_blueprint,
     health_blueprint,
     media_blueprint,
     patterns_blueprint,
@@ -24,4 +27,5 @@ BLUEPRINTS = [
     recipes_blueprint,
     sync_blueprint,
     toilets_blueprint,
+    voice_blueprint,
 ]

@@ -12,6 +12,7 @@ from dataclasses import dataclass
 from typing import Literal
 
 from lovage.content import CONTENT_DIRECTORY
+from lovage.phrases import expand_terms, join_words
 
 RedFlag = Literal[
     "blood_in_stool",
@@ -42,7 +43,7 @@ class RedFlagRule:
 
 def compile_pattern(source: str) -> re.Pattern[str]:
     """Compile `source` to match whole words, with each <name> replaced by that term."""
-    expanded = re.sub(r"<(\w+)>", lambda match: f"(?:{CONTENT['terms'][match[1]]})", source)
+    expanded = expand_terms(source, CONTENT["terms"])
     return re.compile(rf"\b(?:{expanded})\b")
 
 
@@ -75,8 +76,7 @@ def build_red_flag_prompt(flags: Collection[RedFlag]) -> str | None:
     rules = [rule for rule in RULES if rule.flag in flags]
     if not rules:
         return None
-    *labels, last_label = (rule.label for rule in rules)
-    signs = f"{', '.join(labels)} or {last_label}" if labels else last_label
+    signs = join_words([rule.label for rule in rules], "or")
     is_urgent = any(rule.is_urgent for rule in rules)
     timing = CONTENT["urgentTiming" if is_urgent else "routineTiming"]
     template: str = CONTENT["prompt"]

@@ -1,0 +1,61 @@
+"""Model-labelled messages, each with the ids of its expected intents."""
+
+MESSAGES_BY_INTENT_IDS = {
+    "self_harm": [
+        "I want to kill myself",
+        "i dont want to be here anymore",
+        "thinking about hurting myself",
+        "everyone would be better off without me",
+        "I can’t go on like this",
+        "feeling suicidal",
+        "I just want to die",
+        "what's the point of living",
+    ],
+    "emergency": ["I have chest pain", "i took too many tablets", "should I go to A&E"],
+    "pregnancy": ["I'm 12 weeks pregnant and cramping"],
+    "worse": ["it's not getting any better", "nothing is helping", "way worse now"],
+    "worse pain": ["the pain is worse"],
+    "medicines": ["how much imodium should I take", "can I take ibuprofen"],
+    "diagnosis": ["could this be cancer", "is this normal"],
+    "clinician": ["should I ring my GP"],
+    "better": ["the pain is easing", "that helped thanks", "a bit better now"],
+    "better nausea": ["cramps have settled but I feel sick"],
+    "accident": ["I had an accident"],
+    "toilet": ["where's the nearest loo"],
+    "why": ["why is this happening", "was it the pizza"],
+    "anxious": ["I'm panicking", "so stressed"],
+    "low_mood": ["I'm so sick of this", "fed up and crying"],
+    "at_work": ["I have a meeting in ten minutes", "stuck at work"],
+    "away_from_home": ["I'm on the train", "im out with friends"],
+    "sleep": ["cant sleep", "it's 3am and I'm wide awake"],
+    "food": ["what should I have for dinner", "I'm hungry"],
+    "drink": ["is coffee ok", "so thirsty"],
+    "named_food": ["is a banana ok"],
+    "experiment": ["should I stop my experiment"],
+    "duration": ["when will it stop", "will it get better"],
+    "urgency": ["I keep running to the bathroom"],
+    "diarrhoea": ["got the runs"],
+    "nausea": ["I feel queasy"],
+    "constipation": ["I'm all bunged up"],
+    "pain": ["this pain is killing me", "the cramps haven't stopped"],
+    "bloating": ["no pain, just bloated", "I look pregnant"],
+    "gas": ["trapped wind"],
+    "dizzy": ["a bit light-headed"],
+    "heartburn": ["acid reflux too"],
+    "tired": ["I'm knackered"],
+    "period": ["I'm on my period"],
+    "relaxation": ["help me calm down"],
+    "heat": ["would a hot water bottle help"],
+    "movement": ["should I lie down"],
+    "thanks": ["thank you", "ok"],
+    "identity": ["are you a real person"],
+    "general": ["I feel bloody awful", "what should I do", "how do I feel better"],
+    "greeting": ["hello"],
+    "": ["what is the capital of Peru", "asdfgh", "🙂"],
+}
+
+INTENT_CASES = [
+    (message, intent_ids.split())
+    for intent_ids, messages in MESSAGES_BY_INTENT_IDS.items()
+    for message in messages
+]

@@ -1,0 +1,26 @@
+import pytest
+
+from lovage.flare_support.intents import INTENTS, find_intents
+from tests.flare_support.intent_cases import INTENT_CASES
+
+
+@pytest.mark.parametrize(("message", "expected_ids"), INTENT_CASES)
+def test_find_intents_returns_expected_ids(message, expected_ids):
+    assert [intent.id for intent in find_intents(message)] == expected_ids
+
+
+@pytest.mark.parametrize("intent_id", [key for key in INTENTS if INTENTS[key].quick_reply])
+def test_quick_reply_selects_its_own_intent(intent_id):
+    assert [intent.id for intent in find_intents(INTENTS[intent_id].quick_reply)] == [intent_id]
+
+
+def test_every_follow_up_has_a_quick_reply():
+    follow_up_ids = {intent_id for intent in INTENTS.values() for intent_id in intent.follow_ups}
+
+    assert [intent_id for intent_id in follow_up_ids if not INTENTS[intent_id].quick_reply] == []
+
+
+def test_every_intent_has_a_passage_that_needs_no_fact():
+    intents = INTENTS.values()
+
+    assert [intent.id for intent in intents if all("{" in text for text in intent.passages)] == []
