@@ -5,6 +5,7 @@ from lovage.articles.routes import articles_blueprint
 from lovage.deletion.routes import deletion_blueprint
 from lovage.entitlements.routes import entitlements_blueprint
 from lovage.flare_support.routes import flare_support_blueprint
+from lovage.foods.routes import foods_blueprint
 from lovage.health.routes import health_blueprint
 from lovage.media.routes import media_blueprint
 from lovage.meditations.routes import meditations_blueprint
@@ -20,6 +21,7 @@ BLUEPRINTS = [
     deletion_blueprint,
     entitlements_blueprint,
     flare_support_blueprint,
+    foods_blueprint,
     health_blueprint,
     media_blueprint,
     patterns_blueprint,

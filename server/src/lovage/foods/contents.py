@@ -45,17 +45,7 @@ def resolve_contents(
     ]
     all_terms = name_terms + ingredient_terms
 
-    stated_foods: list[Food] = []
-    usual_foods: list[Food] = []
-    for stated in list_stated_foods(all_terms):
-        removed_keys = excluded_keys | stated.omitted_keys | stated.free_from_keys
-        if stated.food.is_dish:
-            dish, *parts = expand_dish(stated.food, removed_keys, stated.replaced_names)
-            stated_foods.append(dish)
-            usual_foods += parts
-        else:
-            stated_foods.append(build_free_from_variant(stated.food, stated.free_from_keys))
-
+    stated_foods, usual_foods = expand_terms(all_terms, excluded_keys)
     present_foods = stated_foods + usual_foods
     sources = [catalog.foods[source] for food in present_foods for source in food.sources]
     # A group or tag id in the text counts too: "spicy chicken".
@@ -64,7 +54,9 @@ def resolve_contents(
     stated_names = {food.name for food in stated_foods}
     return Contents(
         stated_foods=deduplicate_foods(stated_foods),
-        usual_foods=deduplicate_foods(f for f in usual_foods if f.name not in stated_names),
+        usual_foods=deduplicate_foods(
+            food for food in usual_foods if food.name not in stated_names
+        ),
         foods=deduplicate_foods(present_foods + sources),
         groups=tuple(group for group in get_args(FodmapGroup) if group in keys),
         tags=tuple(tag for tag in get_args(TriggerTag) if tag in keys),
@@ -75,6 +67,21 @@ def resolve_contents(
         ),
         stemmed_text=stem_terms(name_terms, excluded_phrases) + stem_terms(ingredient_terms),
     )
+
+
+def expand_terms(terms: list[Term], excluded_keys: set[str]) -> tuple[list[Food], list[Food]]:
+    """Return the stated foods of `terms`, and the usual ingredients of those that are dishes."""
+    stated_foods: list[Food] = []
+    usual_foods: list[Food] = []
+    for stated in list_stated_foods(terms):
+        removed_keys = excluded_keys | stated.omitted_keys | stated.free_from_keys
+        if stated.food.is_dish:
+            dish, *parts = expand_dish(stated.food, removed_keys, stated.replaced_names)
+            stated_foods.append(dish)
+            usual_foods += parts
+        else:
+            stated_foods.append(build_free_from_variant(stated.food, stated.free_from_keys))
+    return stated_foods, usual_foods
 
 
 def list_keys(food: Food) -> set[str]:

@@ -54,8 +54,9 @@ def list_prefix_targets(texts: Sequence[str], start: int, dish_indexes: set[int]
             items_after_comma.append(index)
         else:
             targets.append(index)
-        separator = get_text(texts, index + 1)
-        index += 2
+        has_serial_comma = list(texts[index + 1 : index + 3]) == [",", "or"]
+        index += 3 if has_serial_comma else 2
+        separator = get_text(texts, index - 1)
     return targets
 
 

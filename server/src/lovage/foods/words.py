@@ -7,7 +7,8 @@ CLAUSE_SEPARATORS = frozenset(",;.:!?()[]|\n")
 
 IGNORED_CHARACTERS = re.compile(r"[\u0300-\u036f'’`]")
 WITHOUT_ABBREVIATION = re.compile(r"\bw/o(?:ut)?\b")
-TOKEN = re.compile(r"[^\W\d_]+|\d+|[,;.:!?()\[\]|\n/]")
+# Fractions are excluded from letters because \w matches them.
+TOKEN = re.compile(r"[^\W\d_¼-¾⅐-⅞]+|\d+|[,;.:!?()\[\]|\n/]")
 
 
 def tokenize(text: str) -> list[str]:

@@ -1,0 +1,33 @@
+"""The catalog as the JSON document that phones cache."""
+
+import hashlib
+from dataclasses import dataclass
+from functools import cache
+
+from lovage.foods.catalog import load_catalog
+from lovage.foods.schemas import FoodCatalog
+
+VERSION_LENGTH = 16
+
+
+@dataclass(frozen=True)
+class CatalogDocument:
+    # A digest of the content, so that every process reports the same version.
+    version: str
+    body: bytes
+
+
+@cache
+def build_catalog_document() -> CatalogDocument:
+    catalog = load_catalog()
+    document = FoodCatalog(
+        version="",
+        foods=list(catalog.foods.values()),
+        groups=list(catalog.groups.values()),
+        tags=list(catalog.tags.values()),
+        phrases=catalog.phrases,
+        class_phrases=catalog.class_phrases,
+    )
+    digest = hashlib.sha256(document.model_dump_json().encode()).hexdigest()
+    document.version = digest[:VERSION_LENGTH]
+    return CatalogDocument(document.version, document.model_dump_json(by_alias=True).encode())

@@ -1,0 +1,12 @@
+export { type Contents, type MealText, resolveContents } from './contents';
+export {
+  buildFoodIndex,
+  EMPTY_FOOD_INDEX,
+  findFood,
+  findTriggerClass,
+  type FoodIndex,
+  listFoods,
+} from './foodIndex';
+export { searchFoods } from './foodSearch';
+export { containsTrigger } from './triggerMatching';
+export { normalizePhrase } from './words';
