@@ -21,7 +21,8 @@ def compile_phrases(*sources: str, terms: Mapping[str, str] | None = None) -> re
     An apostrophe in a source is optional in the text, and a space also matches a hyphen.
     """
     source = expand_terms("|".join(sources), terms or {}).replace("'", "'?").replace(" ", "[ -]")
-    return re.compile(rf"\b(?:{source})(?!\w)", re.IGNORECASE)
+    # The ASCII flag stops U+0131 and U+017F from matching "i" and "s".
+    return re.compile(rf"\b(?a:{source})(?!\w)", re.IGNORECASE)
 
 
 def join_words(words: Sequence[str], conjunction: str = "and") -> str:

@@ -1,6 +1,6 @@
+import { buildRedFlagPrompt, findRedFlags } from './redFlags';
 import promptCases from '../../../fixtures/red-flag-prompts.json';
 import textCases from '../../../fixtures/red-flags.json';
-import { buildRedFlagPrompt, findRedFlags } from './redFlags';
 
 describe('findRedFlags', () => {
   it.each(textCases)('returns $expectedFlags for $text', ({ text, expectedFlags }) => {

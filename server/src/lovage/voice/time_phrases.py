@@ -135,11 +135,12 @@ def find_days_ago(text: str, current_weekday: int) -> int | None:
     return 1 if match["yesterday"] else 2
 
 
-def get_default_time(phrase: str, default_times: dict[str, time]) -> time:
+def get_default_time(text: str, start: int, default_times: dict[str, time]) -> time:
+    """Return the time of the phrase in `default_times` that begins at index `start` of `text`."""
     return next(
         default_time
         for source, default_time in default_times.items()
-        if compile_phrases(source).search(phrase)
+        if compile_phrases(f"(?:{source})(?:time)?").match(text, start)
     )
 
 
@@ -147,9 +148,10 @@ def find_period(text: str) -> Period | None:
     # In "a breakfast burrito for lunch", the meal after the preposition gives the time.
     meals = MEAL_PATTERN.finditer(text)
     if meal := max(meals, key=lambda match: bool(match["preposition"]), default=None):
-        return Period(get_default_time(meal[0], MEAL_TIMES), meal["preposition"] == "after")
+        default_time = get_default_time(text, meal.start("meal"), MEAL_TIMES)
+        return Period(default_time, is_after_meal=meal["preposition"] == "after")
     if period := PERIOD_PATTERN.search(text):
-        return Period(get_default_time(period[0], PERIOD_TIMES))
+        return Period(get_default_time(text, period.start(), PERIOD_TIMES))
     return None
 
 
