@@ -2,6 +2,8 @@
 
 from lovage.patterns.schemas import Confidence, FlareCounts
 
+# Too weak for a finding, but enough to suggest an experiment.
+LEAD_PROBABILITY = 0.35
 POSSIBLE_PROBABILITY = 0.6
 LIKELY_PROBABILITY = 0.9
 

@@ -15,17 +15,22 @@ class Requirement(NamedTuple):
 REQUIREMENTS: dict[MissingDataKind, Requirement] = {
     "days": Requirement(7, "day", "Log meals on {remainder}."),
     "meals": Requirement(15, "meal", "Log {remainder}."),
-    "flares": Requirement(3, "flare", "Log flares if they happen. Patterns need {remainder}."),
+    "flares": Requirement(
+        3,
+        "flare",
+        "Log flares if they happen. Patterns need {remainder} on days with meals logged.",
+    ),
 }
 
 
 def compute_coverage(diary: Diary) -> PatternCoverage:
+    logged_dates = set(diary.logged_dates)
     return PatternCoverage(
         first_date=min(diary.logged_dates, default=None),
         last_date=max(diary.logged_dates, default=None),
         day_count=len(diary.logged_dates),
         meal_count=len(diary.meals),
-        flare_count=len(diary.flares),
+        flare_count=sum(day in logged_dates for day in diary.flare_dates),
     )
 
 

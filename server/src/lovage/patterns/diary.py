@@ -33,6 +33,11 @@ class Diary:
         """The local dates with a meal, in order. Every other date is missing data."""
         return sorted({meal.convert_to_local_time(meal.eaten_at).date() for meal in self.meals})
 
+    @cached_property
+    def flare_dates(self) -> list[date]:
+        """The local date of each flare."""
+        return [flare.convert_to_local_time(flare.started_at).date() for flare in self.flares]
+
 
 def load_diary(user_id: UUID, end_time: datetime) -> Diary:
     def list_logs(model: type[LogT], time: InstrumentedAttribute[datetime]) -> Sequence[LogT]:

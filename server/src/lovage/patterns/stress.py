@@ -23,8 +23,7 @@ def compute_daily_stress(diary: Diary) -> dict[date, float]:
 
 
 def count_flare_days(diary: Diary, dates: set[date]) -> FlareCounts:
-    flare_dates = {flare.convert_to_local_time(flare.started_at).date() for flare in diary.flares}
-    return FlareCounts(flare_count=len(dates & flare_dates), total_count=len(dates))
+    return FlareCounts(flare_count=len(dates & set(diary.flare_dates)), total_count=len(dates))
 
 
 def describe_stress_link(diary: Diary, probability: float | None) -> StressLink:
