@@ -2,20 +2,58 @@ category: fruit
 serving: 1 cup (140 g)
 artwork: blueberries
 entries:
+  açaí:
+    level: low
+    serving: 1 tablespoon of powder (20 g)
+    aliases: [açaí berries]
+  banana chips:
+    level: low
+    serving: 15 chips (30 g)
+    sources: [banana]
+    aliases: [dried banana, plantain chips]
+    artwork: banana
+  berries:
+    level: moderate
+    groups: [fructose, sorbitol]
+    small_serving: a third of a cup (50 g)
+    swaps: [blueberries, strawberries, kiwi]
+    aliases: [mixed berries, summer fruits, forest fruits]
   blackberries:
     level: high
     groups: [sorbitol]
     swaps: [blueberries, strawberries, kiwi]
     aliases: [brambles, marionberries]
+  blackcurrants:
+    level: moderate
+    groups: [fructans]
+    swaps: [blueberries, strawberries, kiwi]
+    aliases: [black currants, cassis]
   blueberries:
     level: low
     serving: 1 cup (125 g)
+  boysenberries:
+    level: high
+    groups: [fructose]
+    small_serving: 5 berries (12 g)
+    swaps: [blueberries, strawberries, kiwi]
+    aliases: [loganberries]
   cherries:
     level: high
     groups: [fructose, sorbitol]
     small_serving: 2 cherries (20 g)
     swaps: [blueberries, strawberries, kiwi]
     artwork: cherries
+  cranberries:
+    level: low
+    serving: half a cup (50 g)
+  currants:
+    level: high
+    groups: [fructans]
+    serving: 1 small box (40 g)
+    small_serving: 1 tablespoon (13 g)
+    swaps: [blueberries, strawberries, kiwi]
+    sources: [raisins]
+    artwork: grapes
   dates:
     level: high
     groups: [fructans]
@@ -24,6 +62,66 @@ entries:
     swaps: [blueberries, strawberries, kiwi]
     aliases: [medjool dates, medjool]
     artwork: palm-tree
+  dried apple:
+    level: high
+    groups: [fructose, sorbitol]
+    serving: 5 rings (30 g)
+    swaps: [blueberries, strawberries, kiwi]
+    sources: [apple]
+    aliases: [apple chips]
+    artwork: red-apple
+  dried apricots:
+    level: high
+    groups: [fructans, sorbitol]
+    serving: 5 halves (30 g)
+    swaps: [blueberries, strawberries, kiwi]
+    sources: [apricot]
+    artwork: peach
+  dried cranberries:
+    level: moderate
+    groups: [fructans]
+    serving: 2 tablespoons (30 g)
+    small_serving: 1 tablespoon (15 g)
+    swaps: [blueberries, strawberries, kiwi]
+    sources: [cranberries]
+    aliases: [craisins]
+  dried figs:
+    level: high
+    groups: [fructans]
+    serving: 3 figs (55 g)
+    small_serving: 1 fig (19 g)
+    swaps: [blueberries, strawberries, kiwi]
+    sources: [fig]
+  dried fruit:
+    level: high
+    groups: [fructans, sorbitol]
+    serving: 1 handful (40 g)
+    swaps: [blueberries, strawberries, kiwi]
+    aliases: [mixed dried fruit, candied peel, mincemeat]
+    artwork: grapes
+  dried mango:
+    level: high
+    groups: [fructans]
+    serving: 4 pieces (30 g)
+    swaps: [blueberries, strawberries, kiwi]
+    sources: [mango]
+    artwork: mango
+  elderberries:
+    level: moderate
+    groups: [fructose]
+    serving: half a cup (75 g)
+    swaps: [blueberries, strawberries, kiwi]
+  goji berries:
+    level: moderate
+    groups: [fructans]
+    serving: 2 tablespoons (20 g)
+    small_serving: 1 tablespoon (10 g)
+    swaps: [blueberries, strawberries, kiwi]
+    aliases: [goji]
+  gooseberries:
+    level: moderate
+    groups: [fructose]
+    swaps: [blueberries, strawberries, kiwi]
   grapes:
     level: moderate
     groups: [fructose]
@@ -31,6 +129,21 @@ entries:
     small_serving: 6 grapes (30 g)
     swaps: [blueberries, strawberries, kiwi]
     artwork: grapes
+  lingonberries:
+    level: low
+    serving: half a cup (75 g)
+  mulberries:
+    level: moderate
+    groups: [fructose]
+    swaps: [blueberries, strawberries, kiwi]
+  prunes:
+    level: high
+    groups: [fructans, sorbitol]
+    serving: 4 prunes (30 g)
+    swaps: [blueberries, strawberries, kiwi]
+    sources: [plum]
+    aliases: [dried plums]
+    artwork: peach
   raisins:
     level: high
     groups: [fructans]
@@ -42,7 +155,21 @@ entries:
     level: low
     serving: a third of a cup (58 g)
     artwork: strawberry
+  redcurrants:
+    level: moderate
+    groups: [fructose]
+    swaps: [blueberries, strawberries, kiwi]
+    aliases: [red currants]
   strawberries:
     level: low
     serving: 5 medium (65 g)
     artwork: strawberry
+  sultanas:
+    level: high
+    groups: [fructans]
+    serving: 1 small box (40 g)
+    small_serving: 1 tablespoon (13 g)
+    swaps: [blueberries, strawberries, kiwi]
+    sources: [raisins]
+    aliases: [golden raisins]
+    artwork: grapes

@@ -2,6 +2,9 @@ category: herbs and spices
 serving: 1 teaspoon (2 g)
 artwork: herb
 entries:
+  allspice:
+    level: low
+    aliases: [mixed spice, pumpkin spice]
   asafoetida:
     level: low
     serving: 1 pinch
@@ -10,11 +13,38 @@ entries:
     level: low
     serving: 1 handful (16 g)
     aliases: [thai basil, holy basil]
+  bay leaf:
+    level: low
+    serving: 2 leaves
   black pepper:
     level: low
     serving: 1 pinch
     aliases: [pepper, peppercorn, white pepper]
     artwork: salt
+  cajun seasoning:
+    level: high
+    groups: [fructans]
+    serving: 2 teaspoons (6 g)
+    swaps: [cumin, paprika, asafoetida]
+    tags: [spicy]
+    sources: [seasoning mix]
+    aliases: [cajun, creole, blackened, berbere]
+    artwork: salt
+  caraway:
+    level: low
+    aliases: [nigella seeds, ajwain, celery seed, celery salt]
+  cardamom:
+    level: low
+  cayenne:
+    level: low
+    serving: half a teaspoon (1 g)
+    tags: [spicy]
+    sources: [chilli]
+    aliases: [cayenne pepper, gochugaru, aleppo pepper]
+    artwork: hot-pepper
+  chervil:
+    level: low
+    aliases: [sorrel]
   chilli:
     level: low
     serving: 1 small (11 g)
@@ -30,20 +60,75 @@ entries:
     sources: [chilli]
     aliases: [chili flakes, red pepper flakes, crushed red pepper]
     artwork: hot-pepper
+  chilli powder:
+    level: low
+    serving: 1 teaspoon, with no garlic (2 g)
+    tags: [spicy]
+    sources: [chilli]
+    aliases: [chili powder]
+    artwork: hot-pepper
+  chipotle:
+    level: moderate
+    groups: [fructose]
+    serving: 1 chilli (15 g)
+    swaps: [paprika, chilli]
+    tags: [spicy]
+    sources: [chilli]
+    aliases: [ancho, guajillo, chipotle pepper]
+    artwork: hot-pepper
   cinnamon:
+    level: low
+  cloves:
     level: low
   coriander:
     level: low
     serving: 1 handful (16 g)
     aliases: [cilantro, dhania]
+  coriander seeds:
+    level: low
+    aliases: [ground coriander]
   cumin:
     level: low
     aliases: [jeera, cumin seeds]
+  curry leaves:
+    level: low
+    serving: 10 leaves
+  curry powder:
+    level: low
+    serving: 1 teaspoon, with no onion or garlic (2 g)
+    tags: [spicy]
+  dill:
+    level: low
+  fennel seeds:
+    level: low
+  fenugreek:
+    level: low
+    aliases: [methi]
+  five spice:
+    level: low
+    aliases: [chinese five spice]
+  galangal:
+    level: low
+    aliases: [galanga]
+    artwork: ginger-root
+  garam masala:
+    level: low
+    aliases: [ras el hanout, baharat]
   ginger:
     level: low
     serving: 1 teaspoon (5 g)
     aliases: [ginger root]
     artwork: ginger-root
+  habanero:
+    level: low
+    serving: 1 small (11 g)
+    tags: [spicy]
+    sources: [chilli]
+    aliases: [scotch bonnet, ghost pepper, serrano]
+    artwork: hot-pepper
+  herbs:
+    level: low
+    aliases: [mixed herbs, herbes de provence, herbed, bouquet garni]
   jalapeño:
     level: low
     serving: 1 small (11 g)
@@ -51,6 +136,37 @@ entries:
     sources: [chilli]
     aliases: [jalapeño pepper]
     artwork: hot-pepper
+  juniper berries:
+    level: low
+    aliases: [juniper]
+  lavender:
+    level: low
+  lemongrass:
+    level: low
+    serving: 1 stalk (10 g)
+    aliases: [lemon grass]
+  lime leaves:
+    level: low
+    serving: 3 leaves
+    aliases: [makrut lime leaves, kaffir lime leaves]
+  lovage:
+    level: low
+  marjoram:
+    level: low
+  mint:
+    level: low
+    serving: 1 handful (16 g)
+    aliases: [peppermint, spearmint]
+  msg:
+    level: low
+    serving: 1 pinch
+    aliases: [monosodium glutamate]
+    artwork: salt
+  mustard seeds:
+    level: low
+  nutmeg:
+    level: low
+    aliases: [mace]
   oregano:
     level: low
   paprika:
@@ -61,13 +177,45 @@ entries:
     serving: 1 handful (16 g)
   rosemary:
     level: low
+  saffron:
+    level: low
+    serving: 1 pinch
+  sage:
+    level: low
   salt:
     level: low
     serving: 1 pinch
     aliases: [sea salt]
     artwork: salt
+  seasoning mix:
+    level: high
+    groups: [fructans]
+    serving: 2 teaspoons (6 g)
+    swaps: [cumin, paprika, asafoetida]
+    sources: [onion powder, garlic powder]
+    aliases:
+      [taco seasoning, fajita seasoning, spice rub, dry rub, seasoned salt, chicken salt, old bay,
+       rub, rubbed]
+    artwork: salt
+  shiso:
+    level: low
+    aliases: [perilla]
+  sichuan pepper:
+    level: low
+    tags: [spicy]
+    aliases: [szechuan pepper, sichuan peppercorn, togarashi]
+  star anise:
+    level: low
+    aliases: [anise, aniseed]
+  sumac:
+    level: low
+  tarragon:
+    level: low
   thyme:
     level: low
   turmeric:
     level: low
     aliases: [haldi]
+  za'atar:
+    level: low
+    aliases: [zatar]

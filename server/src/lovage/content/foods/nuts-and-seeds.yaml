@@ -2,6 +2,14 @@ category: nuts and seeds
 serving: 1 handful (30 g)
 artwork: chestnut
 entries:
+  almond butter:
+    level: moderate
+    groups: [gos]
+    serving: 2 tablespoons (32 g)
+    small_serving: 1 tablespoon (20 g)
+    swaps: [peanut butter]
+    sources: [almonds]
+    artwork: jar
   almonds:
     level: moderate
     groups: [gos]
@@ -9,12 +17,28 @@ entries:
     small_serving: 10 nuts (12 g)
     swaps: [walnuts, peanuts, pumpkin seeds]
     sources: [nuts]
+  brazil nuts:
+    level: low
+    sources: [nuts]
+    aliases: [brazils]
+  cashew butter:
+    level: high
+    groups: [fructans, gos]
+    serving: 2 tablespoons (32 g)
+    swaps: [peanut butter]
+    sources: [cashews]
+    aliases: [cashew cream, cashew cheese]
+    artwork: jar
   cashews:
     level: high
     groups: [fructans, gos]
     swaps: [walnuts, peanuts, pumpkin seeds]
     sources: [nuts]
     aliases: [cashew nuts, kaju]
+  chestnuts:
+    level: low
+    serving: 10 nuts (84 g)
+    sources: [nuts]
   chia seeds:
     level: low
     serving: 2 tablespoons (24 g)
@@ -24,6 +48,41 @@ entries:
     level: low
     serving: two thirds of a cup (64 g)
     artwork: coconut
+  desiccated coconut:
+    level: low
+    serving: half a cup (30 g)
+    sources: [coconut]
+    aliases: [shredded coconut, coconut flakes]
+    artwork: coconut
+  hazelnuts:
+    level: moderate
+    groups: [gos]
+    serving: 20 nuts (30 g)
+    small_serving: 10 nuts (15 g)
+    swaps: [walnuts, peanuts, pumpkin seeds]
+    sources: [nuts]
+    aliases: [filberts]
+  hemp seeds:
+    level: low
+    serving: 2 tablespoons (20 g)
+    aliases: [hemp hearts, hemp]
+    artwork: seedling
+  linseeds:
+    level: low
+    serving: 1 tablespoon (15 g)
+    aliases: [flaxseeds, flax seeds, flax]
+    artwork: seedling
+  macadamias:
+    level: low
+    sources: [nuts]
+    aliases: [macadamia nuts]
+  nut butter:
+    level: moderate
+    groups: [gos]
+    serving: 2 tablespoons (32 g)
+    swaps: [peanut butter]
+    sources: [nuts]
+    artwork: jar
   nuts:
     level: moderate
     groups: [fructans, gos]
@@ -41,22 +100,60 @@ entries:
     sources: [nuts]
     aliases: [groundnuts, monkey nuts]
     artwork: peanuts
+  pecans:
+    level: low
+    sources: [nuts]
+    aliases: [pecan nuts]
+  pine nuts:
+    level: low
+    serving: 1 tablespoon (14 g)
+    sources: [nuts]
+    aliases: [pinenuts, pignoli]
   pistachios:
     level: high
     groups: [fructans, gos]
     swaps: [walnuts, peanuts, pumpkin seeds]
     sources: [nuts]
     aliases: [pistachio nuts]
+  poppy seeds:
+    level: low
+    serving: 2 tablespoons (24 g)
+    aliases: [poppyseeds]
+    artwork: seedling
   pumpkin seeds:
     level: low
     serving: 2 tablespoons (23 g)
     aliases: [pepitas]
+    artwork: seedling
+  seeds:
+    level: low
+    serving: 2 tablespoons (20 g)
+    aliases: [mixed seeds]
     artwork: seedling
   sesame seeds:
     level: low
     serving: 1 tablespoon (11 g)
     aliases: [sesame]
     artwork: seedling
+  sunflower seed butter:
+    level: low
+    serving: 1 tablespoon (10 g)
+    sources: [sunflower seeds]
+    aliases: [sunflower butter, sunbutter]
+    artwork: sunflower
+  sunflower seeds:
+    level: low
+    serving: 1 tablespoon (10 g)
+    aliases: [sunflower]
+    artwork: sunflower
+  tahini:
+    level: low
+    serving: 2 tablespoons (30 g)
+    sources: [sesame seeds]
+    aliases: [tahina, sesame paste]
+    artwork: jar
+  tiger nuts:
+    level: low
   walnuts:
     level: low
     sources: [nuts]

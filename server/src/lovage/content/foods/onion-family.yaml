@@ -2,11 +2,26 @@ category: vegetables
 serving: 75 g
 artwork: onion
 entries:
+  black garlic:
+    level: high
+    groups: [fructans]
+    serving: 1 clove (3 g)
+    swaps: [garlic-infused oil, chives, asafoetida]
+    sources: [garlic]
+    artwork: garlic
   chives:
     level: low
     serving: 1 tablespoon (4 g)
     aliases: [garlic chives]
     artwork: herb
+  crispy onions:
+    level: high
+    groups: [fructans]
+    serving: 2 tablespoons (15 g)
+    swaps: [spring onion greens, chives]
+    tags: [wheat, gluten, fatty]
+    sources: [onion, wheat]
+    aliases: [onion straws, onion strings, crispy shallots]
   garlic:
     level: high
     groups: [fructans]
@@ -48,6 +63,14 @@ entries:
     swaps: [spring onion greens, chives]
     sources: [onion]
     aliases: [onion salt, onion granules, dried onion]
+  pickled onion:
+    level: moderate
+    groups: [fructans]
+    serving: 3 large (70 g)
+    small_serving: 2 large, drained (45 g)
+    swaps: [spring onion greens, chives]
+    sources: [onion]
+    aliases: [cocktail onion, silverskin onion]
   red onion:
     level: high
     groups: [fructans]
@@ -75,4 +98,11 @@ entries:
     serving: 2 tablespoons (15 g)
     aliases:
       [spring onion tops, scallion greens, scallion tops, green onion tops, spring onion green tops]
+    artwork: herb
+  wild garlic:
+    level: moderate
+    groups: [fructans]
+    serving: 1 handful (20 g)
+    swaps: [spring onion greens, chives]
+    aliases: [ramsons, ramps]
     artwork: herb

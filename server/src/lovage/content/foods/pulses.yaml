@@ -2,6 +2,12 @@ category: pulses and soy
 serving: half a cup cooked (90 g)
 artwork: beans
 entries:
+  adzuki beans:
+    level: high
+    groups: [fructans, gos]
+    swaps: [firm tofu, canned lentils, edamame]
+    sources: [beans]
+    aliases: [azuki beans, aduki beans, red bean paste]
   beans:
     level: high
     groups: [fructans, gos]
@@ -14,12 +20,59 @@ entries:
     swaps: [firm tofu, canned lentils, edamame]
     sources: [beans]
     aliases: [turtle beans]
+  black-eyed peas:
+    level: high
+    groups: [fructans, gos]
+    swaps: [firm tofu, canned lentils, edamame]
+    sources: [beans]
+    aliases: [black-eyed beans, cowpeas]
+  black lentils:
+    level: high
+    groups: [gos]
+    small_serving: 2 tablespoons (23 g)
+    swaps: [firm tofu, canned lentils, edamame]
+    sources: [lentils]
+    aliases: [urad dal, urad, black gram]
+  borlotti beans:
+    level: high
+    groups: [fructans, gos]
+    swaps: [firm tofu, canned lentils, edamame]
+    sources: [beans]
+    aliases: [cranberry beans]
+  broad beans:
+    level: high
+    groups: [gos, fructose]
+    swaps: [firm tofu, canned lentils, edamame]
+    sources: [beans]
+    aliases: [fava beans, fava, faba beans]
+  butter beans:
+    level: high
+    groups: [fructans, gos]
+    small_serving: a quarter of a cup, canned and rinsed (35 g)
+    swaps: [firm tofu, canned lentils, edamame]
+    sources: [beans]
+    aliases: [lima beans, butterbeans]
+  canned chickpeas:
+    level: moderate
+    groups: [gos]
+    serving: half a cup, rinsed (84 g)
+    small_serving: a quarter of a cup, rinsed (42 g)
+    swaps: [firm tofu, canned lentils, edamame]
+    sources: [chickpeas]
+    aliases: [tinned chickpeas]
+    artwork: canned-food
   canned lentils:
     level: low
     serving: a quarter of a cup, rinsed (46 g)
     sources: [lentils]
     aliases: [tinned lentils]
     artwork: canned-food
+  cannellini beans:
+    level: high
+    groups: [fructans, gos]
+    swaps: [firm tofu, canned lentils, edamame]
+    sources: [beans]
+    aliases: [cannellini, white beans, great northern beans]
   chickpeas:
     level: high
     groups: [gos]
@@ -39,6 +92,19 @@ entries:
     sources: [soybeans]
     aliases: [tofu, bean curd, beancurd]
     artwork: oden
+  green lentils:
+    level: high
+    groups: [gos]
+    small_serving: 2 tablespoons (23 g)
+    swaps: [firm tofu, canned lentils, edamame]
+    sources: [lentils]
+    aliases: [puy lentils, brown lentils]
+  haricot beans:
+    level: high
+    groups: [fructans, gos]
+    swaps: [firm tofu, canned lentils, edamame]
+    sources: [beans]
+    aliases: [navy beans]
   kidney beans:
     level: high
     groups: [fructans, gos]
@@ -50,12 +116,82 @@ entries:
     groups: [gos]
     small_serving: 2 tablespoons (23 g)
     swaps: [firm tofu, canned lentils, edamame]
+  mung beans:
+    level: moderate
+    groups: [gos]
+    small_serving: a quarter of a cup (45 g)
+    swaps: [firm tofu, canned lentils, edamame]
+    sources: [beans]
+    aliases: [moong, mung]
+  mycoprotein:
+    level: low
+    serving: 75 g, without onion
+    replaces: [beef mince, chicken]
+    aliases: [quorn, quorn mince]
+    artwork: brown-mushroom
+  natto:
+    level: moderate
+    groups: [gos]
+    serving: 1 pack (45 g)
+    swaps: [firm tofu, canned lentils, edamame]
+    sources: [soybeans]
+  pinto beans:
+    level: high
+    groups: [fructans, gos]
+    swaps: [firm tofu, canned lentils, edamame]
+    sources: [beans]
+    aliases: [pintos]
+  red lentils:
+    level: high
+    groups: [gos]
+    small_serving: 2 tablespoons (23 g)
+    swaps: [firm tofu, canned lentils, edamame]
+    sources: [lentils]
+    aliases: [masoor]
+  seitan:
+    level: moderate
+    groups: [fructans]
+    serving: 100 g
+    swaps: [firm tofu, canned lentils, edamame]
+    tags: [wheat, gluten]
+    sources: [wheat]
+    aliases: [wheat gluten, mock duck]
+    artwork: sheaf-of-rice
+  silken tofu:
+    level: high
+    groups: [fructans, gos]
+    serving: 1 cup (170 g)
+    swaps: [firm tofu, canned lentils, edamame]
+    sources: [soybeans]
+    aliases: [soft tofu]
+    artwork: oden
+  soy mince:
+    level: high
+    groups: [fructans, gos]
+    swaps: [firm tofu, canned lentils, edamame]
+    sources: [soybeans]
+    replaces: [beef mince]
+    aliases: [soya mince, textured vegetable protein, tvp, soy curls, veggie mince, vegan mince]
   soybeans:
     level: high
     groups: [fructans, gos]
     swaps: [firm tofu, canned lentils, edamame]
     aliases: [soya beans, soy beans, soy, soya]
+  split peas:
+    level: high
+    groups: [fructans, gos]
+    swaps: [firm tofu, canned lentils, edamame]
+    aliases: [yellow split peas, pigeon peas, toor dal]
   tempeh:
     level: low
     serving: 1 slice (100 g)
     sources: [soybeans]
+  vegetarian sausage:
+    level: high
+    groups: [fructans, gos]
+    serving: 2 sausages (100 g)
+    swaps: [firm tofu, canned lentils, edamame]
+    sources: [soybeans, onion]
+    replaces: [sausage]
+    aliases: [veggie sausage, vegan sausage]
+    artwork: hot-dog
