@@ -11,6 +11,7 @@ from lovage.media.routes import media_blueprint
 from lovage.meditations.routes import meditations_blueprint
 from lovage.patterns.routes import patterns_blueprint
 from lovage.recipes.routes import recipes_blueprint
+from lovage.snap_check.routes import snap_check_blueprint
 from lovage.sync.routes import sync_blueprint
 from lovage.toilets.routes import toilets_blueprint
 from lovage.voice.routes import voice_blueprint
@@ -27,6 +28,7 @@ BLUEPRINTS = [
     patterns_blueprint,
     meditations_blueprint,
     recipes_blueprint,
+    snap_check_blueprint,
     sync_blueprint,
     toilets_blueprint,
     voice_blueprint,

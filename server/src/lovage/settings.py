@@ -2,7 +2,7 @@
 
 from pathlib import Path
 
-from pydantic import Field
+from pydantic import Field, HttpUrl, ValidationInfo, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -22,3 +22,14 @@ class Settings(BaseSettings):
     mail_use_tls: bool = True
     mail_username: str | None = None
     mail_password: str | None = None
+
+    # The base URL of an OpenAI-compatible API. Without it, users pick a plate's foods themselves.
+    vision_model_url: HttpUrl | None = None
+    vision_model_name: str | None = None
+
+    @field_validator("vision_model_name")
+    @classmethod
+    def validate_vision_model_name(cls, name: str | None, info: ValidationInfo) -> str | None:
+        if name is None and info.data.get("vision_model_url"):
+            raise ValueError("required when VISION_MODEL_URL is set")
+        return name

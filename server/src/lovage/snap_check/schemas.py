@@ -1,28 +1,56 @@
-from typing import Annotated, Literal
+from typing import Annotated, Literal, get_args
 
 from pydantic import Field
 
+from lovage.foods.schemas import FoodRating
 from lovage.records.schemas import RecordInput, RecordOutput
-from lovage.schemas import ApiModel, FodmapGroup, FodmapLevel, MediaKey, Name, Timestamp
+from lovage.schemas import ApiModel, FodmapGroup, FodmapLevel, MediaKey, Name, Note, Timestamp
 
 MAX_ITEM_COUNT = 200
+MAX_LIST_LENGTH = 1000
 
 CheckKind = Literal["plate", "menu"]
+NameList = Annotated[list[Name], Field(max_length=MAX_LIST_LENGTH)]
 
 
-class FodmapCheckItem(ApiModel):
+class PhotoAnalysisInput(ApiModel):
+    photo_key: MediaKey
+    kind: CheckKind
+
+
+class FodmapCheckItem(FoodRating):
+    description: str | None = Field(description="The description that the menu prints.")
+
+
+class TriggerConflictInput(ApiModel):
+    trigger_id: Name
+    reason: Note
+
+
+class FodmapCheckItemInput(ApiModel):
+    """A FodmapCheckItem from a client, which may leave out the explanation of its rating."""
+
     name: Name
     level: FodmapLevel
-    groups: list[FodmapGroup]
-    conflicts_trigger_ids: list[Name]
+    groups: Annotated[list[FodmapGroup], Field(max_length=len(get_args(FodmapGroup)))]
+    conflicts_trigger_ids: NameList
+    description: Note | None = None
+    ingredients: NameList = []
+    usual_ingredients: NameList = []
+    unread_words: NameList = []
+    conflicts: Annotated[list[TriggerConflictInput], Field(max_length=MAX_LIST_LENGTH)] = []
+    question: Note | None = None
 
 
-class FodmapCheckInput(RecordInput):
+class FodmapCheckFields(RecordInput):
     created_at: Timestamp
     kind: CheckKind
     photo_key: MediaKey
-    items: Annotated[list[FodmapCheckItem], Field(max_length=MAX_ITEM_COUNT)]
 
 
-class FodmapCheck(FodmapCheckInput, RecordOutput):
-    pass
+class FodmapCheckInput(FodmapCheckFields):
+    items: Annotated[list[FodmapCheckItemInput], Field(max_length=MAX_ITEM_COUNT)]
+
+
+class FodmapCheck(FodmapCheckFields, RecordOutput):
+    items: list[FodmapCheckItem]
