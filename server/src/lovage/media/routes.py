@@ -16,11 +16,16 @@ MULTIPART_OVERHEAD_BYTES = 4096
 media_blueprint = APIBlueprint("media", __name__)
 
 
+class FileTooLargeError(ApiError):
+    def __init__(self) -> None:
+        super().__init__(413, "file_too_large", f"file must be at most {MAX_UPLOAD_BYTES} bytes")
+
+
 @media_blueprint.before_request
 def limit_upload_size() -> None:
     request.max_content_length = MAX_UPLOAD_BYTES + MULTIPART_OVERHEAD_BYTES
     if (request.content_length or 0) > request.max_content_length:
-        raise ApiError(413, "file_too_large", f"file must be at most {MAX_UPLOAD_BYTES} bytes")
+        raise FileTooLargeError
 
 
 @media_blueprint.post("/media")
@@ -31,6 +36,8 @@ def upload_media(body: MediaInput) -> StoredMedia:
     """Store a PDF as it is, or a JPEG, PNG or WebP photo as a JPEG."""
     user_id = get_current_user().id
     content = body.file.read()
+    if len(content) > MAX_UPLOAD_BYTES:
+        raise FileTooLargeError
     if content.startswith(b"%PDF-"):
         media_file = store_media_file(user_id, content, "application/pdf")
     else:
