@@ -19,7 +19,7 @@ def build_celery_config(broker_url: str | None) -> dict[str, Any]:
             "socket_timeout": BROKER_TIMEOUT_SECONDS,
             "socket_connect_timeout": BROKER_TIMEOUT_SECONDS,
         },
-        "task_publish_retry_policy": {"max_retries": 1},
+        "task_publish_retry": False,
         "broker_connection_max_retries": None,
         "beat_schedule": {
             "cleanup": {
