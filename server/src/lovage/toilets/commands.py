@@ -10,13 +10,11 @@ from lovage.database import db
 from lovage.toilets import datasets
 from lovage.toilets.bundled_data import seed_bundled_data
 from lovage.toilets.credits import OPENSTREETMAP_CREDIT
+from lovage.toilets.import_checks import validate_axis_order, validate_replacement
 from lovage.toilets.models import Toilet, ToiletDataset
 from lovage.toilets.readers.import_file import ParsedFile, parse_file
 from lovage.toilets.readers.results import ToiletImportError
 from lovage.toilets.schemas import SourceCredit
-
-# Below this, the file is probably truncated, or another region's file with the same name.
-MIN_RETAINED_FRACTION = 0.75
 
 
 def print_row_details(parsed_file: ParsedFile) -> None:
@@ -26,15 +24,6 @@ def print_row_details(parsed_file: ParsedFile) -> None:
         click.echo(f"rejected {row.reference}: {row.cause}")
     for cause, row_count in parsed_file.skipped_counts.most_common():
         click.echo(f"skipped {row_count}: {cause}")
-
-
-def validate_replacement(dataset_name: str, parsed_file: ParsedFile) -> None:
-    fraction = datasets.compute_retained_fraction(dataset_name, parsed_file.toilets.values())
-    if fraction < MIN_RETAINED_FRACTION:
-        raise ToiletImportError(
-            f"the file covers {fraction:.0%} of the area of dataset {dataset_name!r};"
-            " pass --name to add it as another dataset, or --force to replace this one"
-        )
 
 
 def get_default_credit(dataset_name: str, parsed_file: ParsedFile) -> SourceCredit:
@@ -50,7 +39,7 @@ def get_default_credit(dataset_name: str, parsed_file: ParsedFile) -> SourceCred
 @click.option("--name", help="The dataset to create or replace; FILE's name by default.")
 @click.option("--credit", "credit_text", help="The source and licence, as shown in the app.")
 @click.option("--credit-url", help="A link to the source or its licence.")
-@click.option("--force", is_flag=True, help="Replace a dataset that covers a different area.")
+@click.option("--force", is_flag=True, help="Skip the checks of area and axis order.")
 @with_appcontext
 def import_toilets(
     file: Path, name: str | None, credit_text: str | None, credit_url: str | None, force: bool
@@ -61,11 +50,13 @@ def import_toilets(
     try:
         parsed_file = parse_file(file, lambda count: click.echo(f"read {count} rows", err=True))
         print_row_details(parsed_file)
-        if not parsed_file.toilets:
+        toilets = list(parsed_file.toilets.values())
+        if not toilets:
             raise ToiletImportError(f"none of {parsed_file.row_count} rows is a usable toilet")
         datasets.lock_datasets()
         if not force:
-            validate_replacement(dataset_name, parsed_file)
+            validate_axis_order(toilets)
+            validate_replacement(dataset_name, toilets)
     except ToiletImportError as error:
         raise click.ClickException(f"nothing was imported: {error}") from error
 
@@ -74,10 +65,10 @@ def import_toilets(
         text=credit_text or default_credit.text, url=credit_url or default_credit.url
     )
     click.echo(f"writing dataset {dataset_name!r} with --credit {credit.text!r}", err=True)
-    datasets.replace_dataset(dataset_name, credit, parsed_file.toilets.values())
+    datasets.replace_dataset(dataset_name, credit, toilets)
     db.session.commit()
     click.echo(
-        f"{parsed_file.row_count} rows: {len(parsed_file.toilets)} imported,"
+        f"{parsed_file.row_count} rows: {len(toilets)} imported,"
         f" {parsed_file.skipped_counts.total()} skipped, {len(parsed_file.rejected_rows)} rejected"
     )
 

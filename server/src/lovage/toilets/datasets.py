@@ -2,7 +2,7 @@
 
 from collections.abc import Collection
 
-from sqlalchemy import ARRAY, Text, any_, delete, literal, select, text
+from sqlalchemy import ARRAY, Text, any_, delete, literal, text
 
 from lovage.clock import get_current_time
 from lovage.database import db
@@ -16,14 +16,6 @@ from lovage.toilets.schemas import SourceCredit
 def lock_datasets() -> None:
     """Wait for other writers, and exclude them until the transaction ends. Readers continue."""
     db.session.execute(text("LOCK TABLE toilet_datasets IN EXCLUSIVE MODE"))
-
-
-def compute_retained_fraction(dataset_name: str, toilets: Collection[ToiletRecord]) -> float:
-    """Return the fraction of the dataset's 0.01° grid cells that also hold one of `toilets`."""
-    stored = db.session.execute(select(Toilet.lat, Toilet.lng).filter_by(dataset_name=dataset_name))
-    stored_cells = {(round(lat, 2), round(lng, 2)) for lat, lng in stored}
-    new_cells = {(round(toilet.lat, 2), round(toilet.lng, 2)) for toilet in toilets}
-    return len(stored_cells & new_cells) / len(stored_cells) if stored_cells else 1
 
 
 def delete_dataset(name: str) -> None:

@@ -1,9 +1,9 @@
 """Positions, bounding boxes and distances on a spherical Earth."""
 
 import math
-from typing import NamedTuple
+from typing import Any, NamedTuple
 
-from sqlalchemy import ColumnElement, Double, SQLColumnExpression, func
+from sqlalchemy import ColumnElement, Double, SQLColumnExpression, func, or_
 
 EARTH_RADIUS_METRES = 6_371_008.8
 
@@ -42,6 +42,17 @@ def compute_bounding_boxes(center: Position, radius_metres: float) -> list[Bound
     if west > east:
         return [BoundingBox(south, west, north, 180), BoundingBox(south, -180, north, east)]
     return [BoundingBox(south, west, north, east)]
+
+
+def build_bounding_filter(
+    point: ColumnElement[Any], center: Position, radius_metres: float
+) -> ColumnElement[bool]:
+    """Return an indexable SQL condition that holds for every `point` in the circle."""
+    boxes = [
+        func.box(func.point(box.west, box.south), func.point(box.east, box.north))
+        for box in compute_bounding_boxes(center, radius_metres)
+    ]
+    return or_(*(point.bool_op("<@")(box) for box in boxes))
 
 
 def build_distance_expression(

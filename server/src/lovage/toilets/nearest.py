@@ -2,14 +2,13 @@
 
 from typing import NamedTuple
 
-from sqlalchemy import ColumnElement, func, or_, select
+from sqlalchemy import func, select
 
 from lovage.database import db
 from lovage.toilets.geometry import (
-    BoundingBox,
     Position,
+    build_bounding_filter,
     build_distance_expression,
-    compute_bounding_boxes,
 )
 from lovage.toilets.models import Toilet
 
@@ -22,11 +21,6 @@ TOILET_POINT = func.point(Toilet.lng, Toilet.lat)
 class ToiletDistance(NamedTuple):
     toilet: Toilet
     distance_metres: float
-
-
-def build_box_filter(box: BoundingBox) -> ColumnElement[bool]:
-    corners = func.point(box.west, box.south), func.point(box.east, box.north)
-    return TOILET_POINT.bool_op("<@")(func.box(*corners))
 
 
 def find_nearest_toilets(
@@ -43,10 +37,9 @@ def find_nearest_toilets(
     sample = db.session.scalars(select(distance).order_by(planar_distance).limit(limit)).all()
     upper_bound = min(radius_metres, max(sample)) if len(sample) == limit else radius_metres
 
-    boxes = compute_bounding_boxes(origin, upper_bound)
     rows = db.session.execute(
         select(Toilet, distance.label("distance"))
-        .where(or_(*map(build_box_filter, boxes)), distance <= radius_metres)
+        .where(build_bounding_filter(TOILET_POINT, origin, upper_bound), distance <= radius_metres)
         .order_by("distance", Toilet.id)
         .limit(limit)
     )

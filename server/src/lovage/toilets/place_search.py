@@ -1,6 +1,6 @@
 """Search of localities and named toilets, on PostgreSQL's built-in full-text index."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable
 
 from sqlalchemy import case, func, literal, or_, select
 
@@ -12,6 +12,10 @@ MIN_PREFIX_LENGTH = 2
 # A match on an alias or a later word outranks one on the start of a name only when its
 # population is 20 times larger: "cologne" finds Köln first, and "york" finds York.
 INDIRECT_MATCH_WEIGHT = 0.05
+# A toilet has no population, and ranks like the smallest localities.
+MIN_RANKING_POPULATION = 1000
+# Rows fetched for each result, so that enough remain after remove_duplicates.
+OVERFETCH_FACTOR = 3
 
 # Values are tsquery expressions.
 SYNONYMS = {
@@ -21,6 +25,8 @@ SYNONYMS = {
     "mt": "mount",
     "hbf": "hauptbahnhof",
     "hauptbahnhof": "hbf",
+    "bahnhof": "station | hbf | hauptbahnhof",
+    "station": "bahnhof | hbf | hauptbahnhof",
     "uk": "united & kingdom",
     "us": "united & states",
     "usa": "united & states",
@@ -36,7 +42,16 @@ def build_tsquery(search_text: str) -> str:
     return " & ".join(f"({term})" for term in [*terms, name_term])
 
 
-def find_places(query: str, limit: int) -> Sequence[Place]:
+def remove_duplicates(places: Iterable[Place]) -> list[Place]:
+    """Keep the first of the toilets that share a name and a locality, as a station's do."""
+    places_by_key: dict[object, Place] = {}
+    for place in places:
+        key = (place.name, place.locality, place.region) if place.locality else place.id
+        places_by_key.setdefault(key, place)
+    return list(places_by_key.values())
+
+
+def find_places(query: str, limit: int) -> list[Place]:
     """Return the places that match `query`: exact matches first, then by population."""
     search_text = normalize_text(query)
     if not search_text:
@@ -52,15 +67,15 @@ def find_places(query: str, limit: int) -> Sequence[Place]:
     )
     weight = case((is_direct_match, 1.0), else_=INDIRECT_MATCH_WEIGHT)
     tsquery = func.to_tsquery("simple", build_tsquery(search_text))
-    return db.session.scalars(
+    places = db.session.scalars(
         select(Place)
         .where(Place.search_vector.bool_op("@@")(tsquery))
         .order_by(
             is_exact_match.desc(),
-            # A toilet's population is 0.
-            ((Place.population + 1) * weight).desc(),
+            (func.greatest(Place.population, MIN_RANKING_POPULATION) * weight).desc(),
             func.length(Place.search_name),
             Place.id,
         )
-        .limit(limit)
-    ).all()
+        .limit(limit * OVERFETCH_FACTOR)
+    )
+    return remove_duplicates(places)[:limit]

@@ -13,6 +13,7 @@ COLUMN_NAMES = {
     "point": "geopoint2d geopoint latlng latlon latlong latitudelongitude coordinates coordonnees"
     " coordonneesgeo koordinaten coordenadas geolocation geolocalisation position point gps"
     " geometry geometrie geom thegeom wkt wktlnglat geoshape shape georeference location location1",
+    "lng_lat": "lnglat lonlat longlat longitudelatitude",
     "y": "y ycoord ycoordinate coordy pointy",
     "x": "x xcoord xcoordinate coordx pointx",
     "name": "name toiletname facilityname restroomname washroomname sitename locationname"
@@ -36,6 +37,7 @@ COLUMN_NAMES = {
     " operational active",
     "closed": "closed isclosed temporarilyclosed outofservice",
 }
+POSITION_FIELD_SETS = [{"lat", "lng"}, {"point"}, {"lng_lat"}, {"x", "y"}]
 # Units and reference systems, as in "Latitude (deg)" and "lat_wgs84".
 QUALIFIER_PATTERN = re.compile(r"\([^()]*\)|\[[^\[\]]*\]|wgs.?84", re.IGNORECASE)
 
@@ -53,4 +55,4 @@ def match_columns(header: Sequence[str]) -> ColumnIndexes:
 
 
 def has_position_columns(columns: ColumnIndexes) -> bool:
-    return "point" in columns or columns.keys() >= {"lat", "lng"} or columns.keys() >= {"x", "y"}
+    return any(columns.keys() >= fields for fields in POSITION_FIELD_SETS)

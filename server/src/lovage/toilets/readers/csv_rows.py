@@ -32,6 +32,8 @@ def parse_row_position(row: CsvRow) -> Position:
     if "lat" in row.columns:
         parsers.append(partial(parse_position, row.get_value("lat"), row.get_value("lng")))
     parsers.extend(partial(parse_point, value) for value in row.get_values("point"))
+    if "lng_lat" in row.columns:
+        parsers.append(partial(parse_point, row.get_value("lng_lat"), is_lng_first=True))
     if "y" in row.columns:
         parsers.append(partial(parse_position, row.get_value("y"), row.get_value("x")))
 

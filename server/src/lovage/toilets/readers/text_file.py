@@ -1,15 +1,10 @@
 from pathlib import Path
 
-import charset_normalizer
+from bs4.dammit import UnicodeDammit
 
-from lovage.toilets.readers.results import ToiletImportError
-
-# The encodings in which spreadsheets save text.
-ENCODINGS = ["utf_8", "utf_16", "cp1252"]
+# In order of preference, for a file with no byte order mark. Excel saves CSV as Windows-1252.
+ENCODINGS = ["utf-8", "windows-1252"]
 
 
 def read_text(path: Path) -> str:
-    match = charset_normalizer.from_path(path, cp_isolation=ENCODINGS, threshold=1).best()
-    if match is None:
-        raise ToiletImportError("the file must be text in UTF-8, UTF-16 or Windows-1252")
-    return str(match)
+    return UnicodeDammit(path.read_bytes(), user_encodings=ENCODINGS).unicode_markup or ""

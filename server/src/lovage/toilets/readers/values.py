@@ -118,7 +118,7 @@ def is_customer_access(value: str) -> bool:
 
 def is_closed_status(value: str) -> bool:
     text = normalize_text(value)
-    return bool(CLOSED_PATTERN.search(text) or FALSE_PATTERN.fullmatch(text))
+    return bool(CLOSED_PATTERN.search(text) or (text != "none" and FALSE_PATTERN.fullmatch(text)))
 
 
 def is_closed_hours(value: str) -> bool:
