@@ -12,8 +12,13 @@ HEMISPHERE_PATTERN = re.compile(
     r"(?P<degrees>\d+(\.\d+)?)(°((?P<minutes>\d+(\.\d+)?)['′’]"
     r"((?P<seconds>\d+(\.\d+)?)[\"″”])?)?)?(?P<hemisphere>[NSEW])"
 )
-WKT_PATTERN = re.compile(rf"(SRID=\d+;)?(MULTI)?POINT[ Z]*\([ (]*(?P<lng>{NUMBER}) +(?P<lat>{NUMBER})", re.IGNORECASE)
-GEOJSON_PATTERN = re.compile(rf"(^|coordinates\W{{1,3}})[\s\[]{{0,40}}\[\s*(?P<lng>{NUMBER})\s*,\s*(?P<lat>{NUMBER})", re.IGNORECASE)
+WKT_PATTERN = re.compile(
+    rf"(SRID=\d+;)?(MULTI)?POINT[ Z]*\([ (]*(?P<lng>{NUMBER}) +(?P<lat>{NUMBER})", re.IGNORECASE
+)
+GEOJSON_PATTERN = re.compile(
+    rf"(^|coordinates\W{{1,3}})[\s\[]{{0,40}}\[\s*(?P<lng>{NUMBER})\s*,\s*(?P<lat>{NUMBER})",
+    re.IGNORECASE,
+)
 PAIR_PATTERN = re.compile(
     rf"(^|\()\s*(?P<first>{NUMBER})\s*[,;]\s*(?P<second>{NUMBER})\s*\)?$", re.IGNORECASE
 )
