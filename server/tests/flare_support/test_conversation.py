@@ -70,3 +70,12 @@ def test_message_id_of_a_different_message_returns_409(subscriber):
 
 def test_oversized_text_returns_422(subscriber):
     assert ConversationClient(subscriber).post_message(text="a" * 4001).status_code == 422
+
+
+def test_request_241_in_an_hour_returns_429(subscriber, create_app_variant):
+    conversation = ConversationClient(subscriber)
+    subscriber.application = create_app_variant(RATELIMIT_ENABLED=True)
+
+    status_codes = [conversation.post_message().status_code for _ in range(241)]
+
+    assert status_codes == [200] * 240 + [429]

@@ -1,12 +1,16 @@
+from pathlib import Path
+
 import pytest
 
+from benchmarks.voice_cases import read_cases
 from lovage.flare_support.intents import INTENTS, find_intents
-from tests.flare_support.intent_cases import INTENT_CASES
+
+CASES = read_cases(Path(__file__).with_name("intent_cases.csv"))
 
 
-@pytest.mark.parametrize(("message", "expected_ids"), INTENT_CASES)
-def test_find_intents_returns_expected_ids(message, expected_ids):
-    assert [intent.id for intent in find_intents(message)] == expected_ids
+@pytest.mark.parametrize("case", CASES, ids=lambda case: case["text"])
+def test_find_intents_returns_expected_ids(case):
+    assert [intent.id for intent in find_intents(case["text"])] == case["intent_ids"].split()
 
 
 @pytest.mark.parametrize("intent_id", [key for key in INTENTS if INTENTS[key].quick_reply])

@@ -38,3 +38,11 @@ def test_oversized_transcript_returns_422(user):
 
 def test_recorded_at_without_offset_returns_422(user):
     assert post_transcript(user, "rice", "2026-05-27T09:00:00").status_code == 422
+
+
+def test_request_121_in_an_hour_returns_429(user, create_app_variant):
+    user.application = create_app_variant(RATELIMIT_ENABLED=True)
+
+    status_codes = [post_transcript(user, "rice").status_code for _ in range(121)]
+
+    assert status_codes == [200] * 120 + [429]

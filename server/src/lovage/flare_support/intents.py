@@ -10,11 +10,11 @@ from lovage.content import CONTENT_DIRECTORY, read_yaml
 from lovage.flare_support.schemas import Shortcut
 from lovage.phrases import clean_text, compile_phrases
 from lovage.voice.clauses import has_food
-from lovage.voice.symptoms import find_symptom_mentions, list_symptoms
+from lovage.voice.symptoms import find_symptom_mentions, follows_negation, list_symptoms
 
 MAX_INTENT_COUNT = 2
 # An intent overrides others only on its side of these words: "pain is easing but I feel sick".
-CONTRAST_PATTERN = compile_phrases("but|though|although|however")
+CONTRAST_PATTERN = compile_phrases("but|though|although|however|and(?= (?:now|i'm|i've|my)\\b)")
 
 
 class Intent(BaseModel):
@@ -25,6 +25,8 @@ class Intent(BaseModel):
     kind: Literal["crisis", "advice", "acknowledgement"] = "advice"
     # A fallback is answered only when nothing else matches.
     is_fallback: bool = False
+    # If true, a match after "no" or "not" does not count. "Not hungry" is still about food.
+    is_negatable: bool = False
     patterns: list[str] = []
     # The ids of the intents that are not answered beside this one.
     overrides: list[str] = []
@@ -45,7 +47,10 @@ class Intent(BaseModel):
         return compile_phrases(*self.patterns) if self.patterns else None
 
     def matches_text(self, text: str) -> bool:
-        return bool(self.pattern and self.pattern.search(text))
+        matches = self.pattern.finditer(text) if self.pattern else ()
+        return any(
+            not (self.is_negatable and follows_negation(text, match.start())) for match in matches
+        )
 
 
 INTENTS = {

@@ -17,7 +17,7 @@ from lovage.flare_support.log_facts import (
 from lovage.flare_support.schemas import Shortcut
 from lovage.flare_support.wording import COMMON_TEXT, choose_least_used
 from lovage.phrases import join_words
-from lovage.safety.red_flags import RedFlag, build_red_flag_prompt, find_red_flags
+from lovage.safety.red_flags import RedFlag, build_red_flag_prompt, find_red_flags, has_urgent_flag
 
 MODERATE_SEVERITY = 4
 TIP_COUNT = 3
@@ -110,7 +110,7 @@ def compose_first_reply(context: FlareContext) -> Reply:
         describe_flare(context),
         describe_meals(context),
         f"{describe_stress(context)} {describe_experiment(context)}".strip(),
-        describe_tips(context),
+        COMMON_TEXT["after_red_flag"][0] if has_urgent_flag(red_flags) else describe_tips(context),
     ]
     return Reply(
         join_paragraphs(red_flags, paragraphs),
@@ -159,6 +159,15 @@ def combine_lines(first_lines: list[str], second_lines: list[str], history: str)
     return f"{choose_least_used(first_lines, history)} {choose_least_used(second_lines, history)}"
 
 
+def filter_intents(intents: list[Intent], red_flags: list[RedFlag]) -> list[Intent]:
+    """Beside a red flag, give no reassurance. Beside an urgent one, give no self-care either."""
+    if not red_flags:
+        return intents
+    if has_urgent_flag(red_flags):
+        return []
+    return [intent for intent in intents if intent.kind == "advice" and not intent.is_fallback]
+
+
 def compose_reply(context: FlareContext, message: str, history: str) -> Reply:
     """Answer `message`. `history` is the text of the conversation's earlier replies."""
     # The flare's note is checked by whichever reply comes first.
@@ -168,12 +177,14 @@ def compose_reply(context: FlareContext, message: str, history: str) -> Reply:
     if intents and intents[0].kind == "crisis":
         return compose_crisis_reply(intents[0], red_flags, history)
 
+    intents = filter_intents(intents, red_flags)
     if intents:
         paragraphs = answer_intents(intents, build_facts(context, message), history)
     elif red_flags:
         paragraphs = [choose_least_used(COMMON_TEXT["after_red_flag"], history)]
     else:
-        paragraphs = [combine_lines(COMMON_TEXT["not_understood"], COMMON_TEXT["choices"], history)]
+        admission = combine_lines(COMMON_TEXT["not_understood"], COMMON_TEXT["choices"], history)
+        paragraphs = [admission, COMMON_TEXT["urgent_help_line"]]
     text = join_paragraphs(red_flags, paragraphs)
     follow_up_ids = [intent_id for intent in intents for intent_id in intent.follow_ups]
     shortcuts = [shortcut for intent in intents for shortcut in intent.shortcuts]

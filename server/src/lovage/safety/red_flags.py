@@ -71,13 +71,16 @@ def find_red_flags(text: str) -> list[RedFlag]:
     return [rule.flag for rule in RULES if rule.matches_text(normalized_text)]
 
 
+def has_urgent_flag(flags: Collection[RedFlag]) -> bool:
+    return any(rule.is_urgent for rule in RULES if rule.flag in flags)
+
+
 def build_red_flag_prompt(flags: Collection[RedFlag]) -> str | None:
     """Return the prompt to seek medical care, or None if `flags` is empty."""
     rules = [rule for rule in RULES if rule.flag in flags]
     if not rules:
         return None
     signs = join_words([rule.label for rule in rules], "or")
-    is_urgent = any(rule.is_urgent for rule in rules)
-    timing = CONTENT["urgentTiming" if is_urgent else "routineTiming"]
+    timing = CONTENT["urgentTiming" if has_urgent_flag(flags) else "routineTiming"]
     template: str = CONTENT["prompt"]
     return template.format(signs=signs, timing=timing)

@@ -16,24 +16,27 @@ Topic = Literal["meal", "flare"]
 CLAUSE_START_PATTERN = compile_phrases(
     r"(?<=[,.;!?] )\w+",
     "(?:(?:and(?! a half)|but|then|so|now|after|since|from|because|which|i|i'm|i've|it's|had|ate"
-    "|drank|feel|feeling|felt|got|woke|(?:gave|gives|made|makes|left) me|caused)\\b ?)+\\w*",
+    "|drank|feel|feeling|felt|got|woke)\\b ?)+\\w*",
 )
 # The words before a symptom that belong to it, as in "pizza | my stomach really hurts".
 SYMPTOM_PREFIX_PATTERN = compile_phrases(
     "(?:(?:and|but|then|now|i|i'm|i've|have|had|got|am|feel|feeling|my|stomach|tummy|belly|gut|is"
     "|with|no|not|any|an?|the|some|bit|of|little|lots|really|very|so|quite|bad|mild|slight|severe"
-    "|terrible|awful|trapped) ){1,8}$"
+    "|terrible|awful|trapped|caused|(?:gave|gives|given|made|makes|left) me) ){1,8}$"
 )
 SYMPTOM_PREFIX_WINDOW_LENGTH = 60
 EATING_PATTERN = compile_phrases(
     "ate|eaten|eating|drank|drinking|snack(?:ed|ing)?|log (?:a )?meal",
-    "for (?:my )?(?:<meal>|dessert)|<meal> (?:today |yesterday )?(?:was|is)",
+    "for (?:my )?(?:<meal>|dessert)|<meal> (?:\\w+ ){0,2}was",
+    "(?:bowl|plate|slice|glass|cup|mug|portion|serving|handful)(?:e?s)? of",
     terms=TERMS,
 )
 # Remedies and remarks that name a food or eating, and report no meal.
 NON_MEAL_PATTERN = compile_phrases(
     "(?:hot )?water bottle|wheat (?:bag|pack)|peppermint (?:oil|capsules?)",
+    r"(?:feels?|felt|looks?|looked) like (?:an? )?\w+",
     "(?:ate|eaten|eating) (?:anything|nothing|something|much|too|it|all|that)",
+    "(?:haven't|not|barely|hardly|without) (?:been |feel like )?(?:eaten|eating|drinking)",
 )
 CONJUNCTION_PATTERN = compile_phrases("and|but|then|now")
 

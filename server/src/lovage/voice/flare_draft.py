@@ -31,7 +31,13 @@ SEVERITY_PATTERNS = [
     )
 ]
 # A number that ends the text is a severity once no time has claimed it: "bloating, six".
-FINAL_NUMBER_PATTERN = compile_phrases(r"(?<![:.])<score>[.!]?$", terms=NUMBER_TERMS)
+FINAL_NUMBER_PATTERN = compile_phrases(r"(?<![:./])(?<!of )<score>[.!]?$", terms=NUMBER_TERMS)
+# How a speech recogniser can misspell a severity.
+HOMOPHONES = {"won": "one", "to": "two", "too": "two", "for": "four", "ate": "eight"}
+HOMOPHONE_PATTERN = compile_phrases(
+    "<homophone>(?= out of (?:10|ten))|(?<=severity )<homophone>(?=[.,]|$)",
+    terms={"homophone": "|".join(HOMOPHONES)},
+)
 SCALE_PATTERN = compile_phrases("scale (?:of|from) (?:1|one|0|zero) (?:to )?(?:10|ten)")
 STOOL_TYPE_PATTERN = compile_phrases(
     "(?:bristol|type|stool form)(?: (?:stool|scale|chart|type|score|number|of|was|is|a))*"
@@ -45,6 +51,10 @@ STOOL_WORD_PATTERNS = {
     stool_form: compile_phrases(source, terms=TERMS)
     for stool_form, source in CONTENT["stool_forms"].items()
 }
+
+
+def correct_homophones(text: str) -> str:
+    return HOMOPHONE_PATTERN.sub(lambda match: HOMOPHONES[match[0].lower()], text)
 
 
 def find_described_value(text: str, patterns: dict[int, re.Pattern[str]]) -> int | None:

@@ -28,12 +28,17 @@ TIME_LEAD_IN = "at|about|around|round|roughly|like|maybe|in|the|early|late|mid"
 MARKED_TIME_PATTERN = re.compile(rf"(?:\b(?:{TIME_LEAD_IN}) ){{0,4}}{TIME_MARKER}", re.IGNORECASE)
 FRAMING_PATTERN = compile_phrases(
     "u+m+|u+h+|e+r+m*|hmm+|you know|i think|i guess|please|thanks|actually|basically",
-    "(?:just |right )?now|earlier(?: on)?|a (?:little )?while ago",
+    "(?:just |right )?now|earlier(?: on)?|an? (?:little )?(?:while|moment|bit) ago|the other day",
     "(?:can you )?(?:log|record|^add|^note)(?: that)?(?: (?:a|my) meal(?: of)?| meal)?",
     "(?:for|as) (?:an? )?(?:snack|dessert|pudding|starter)",
     "(?:(?:i|we)(?:'ve|'m|'re| have| am| was)? )?(?:(?:just|also|only) )?(?:had|having|ate|eaten"
     "|eating|drank|drunk|drinking|grabbed|finished|ordered|scoffed|(?:snack|munch)(?:ed|ing) on)",
-    "(?:i|we|just) (?:got|made|cooked)(?: myself)?",
+    "(?:i|we|just) (?:got|made|cooked)(?: myself)?|(?:i )?treated myself to",
+)
+# Spoken ways of saying "no", which is the form that the food catalog reads.
+OMISSION_PATTERN = compile_phrases(
+    "(?:(?:but|and) )?(?:i )?(?:(?:didn't|did not) (?:have|eat|add|use)|skipped"
+    "|(?:left|leave|picked|took) (?:out|off)) (?:the|any)"
 )
 LEADING_WORD_PATTERN = compile_phrases(
     "an?|the|some|my|that|those|it|i|i'm|so|ok|okay|oh|well|right|yeah|hey|hi|and|but|then|just",
@@ -77,7 +82,7 @@ def extract_description(text: str) -> str:
     for start, end in spans + find_meal_word_spans(text):
         characters[start:end] = TIME_MARKER * (end - start)
     text = MARKED_TIME_PATTERN.sub("", "".join(characters))
-    return trim_words(FRAMING_PATTERN.sub("", text))
+    return trim_words(FRAMING_PATTERN.sub("", OMISSION_PATTERN.sub("no", text)))
 
 
 def list_ingredients(terms: list[Term]) -> list[str]:

@@ -1,12 +1,13 @@
-"""Numbers below 60, which a speech recogniser writes as digits or as words."""
+"""Small numbers, which a speech recogniser writes as digits or as words."""
 
 import re
 
 ONES = "one|two|three|four|five|six|seven|eight|nine"
 TEENS = "ten|eleven|twelve|thirteen|fourteen|fifteen|sixteen|seventeen|eighteen|nineteen"
-TENS = "twenty|thirty|forty|fifty"
+MINUTE_TENS = "twenty|thirty|forty|fifty"
+TENS = f"{MINUTE_TENS}|sixty|seventy|eighty|ninety"
 
-NUMBER = rf"(?:\d\d?|(?:{TENS})(?: (?:{ONES}))?|{TEENS}|{ONES})"
+NUMBER = rf"(?:\d{{1,3}}|(?:{TENS})(?: (?:{ONES}))?|{TEENS}|{ONES})"
 ONE_TO_TEN = rf"(?:10|[1-9]|ten|{ONES})"
 
 WORD_VALUES = {

@@ -25,10 +25,10 @@ NEGATION_BEFORE_PATTERN = compile_phrases(
 NEGATION_AFTER_PATTERN = compile_phrases(
     " free",
     "(?:'s| is| are| has| have)?(?: now| all| finally| completely)?"
-    " (?:gone(?! (?:up|to|from|on|really|worse)\\b)|stopped(?! me)|cleared up|went away)",
+    " (?:gone|stopped|cleared up|went away)(?=$|[,.!]| (?:now|away|but|and|just|i)\\b)",
 )
-# The separator across which "no pain or bloating" negates its second symptom.
-NEGATED_LIST_PATTERN = compile_phrases(",? or(?: any| feeling)?")
+LAST_SEPARATOR_PATTERN = compile_phrases(",? or(?: any| feeling)? ")
+LIST_CONTINUATION_PATTERN = compile_phrases(r"(?:,? \w+)?,? or")
 
 
 @dataclass(frozen=True)
@@ -39,16 +39,24 @@ class SymptomMention:
     is_negated: bool
 
 
+def follows_negation(text: str, start: int) -> bool:
+    window_start = max(0, start - NEGATION_WINDOW_LENGTH)
+    return bool(NEGATION_BEFORE_PATTERN.search(text, window_start, start))
+
+
+def continues_list(text: str, start: int, end: int, previous_end: int) -> bool:
+    """A negation covers a list only if "or" closes it: "no pain, bloating or gas"."""
+    if text[previous_end:start] in (" ", ", "):
+        return bool(LIST_CONTINUATION_PATTERN.match(text, end))
+    return bool(LAST_SEPARATOR_PATTERN.fullmatch(text, previous_end, start))
+
+
 def is_negated(text: str, start: int, end: int, previous: SymptomMention | None) -> bool:
     if previous and previous.is_negated:
         is_overlapping = start < previous.end
-        if is_overlapping or NEGATED_LIST_PATTERN.fullmatch(text, previous.end, start - 1):
+        if is_overlapping or continues_list(text, start, end, previous.end):
             return True
-    window_start = max(0, start - NEGATION_WINDOW_LENGTH)
-    return bool(
-        NEGATION_BEFORE_PATTERN.search(text, window_start, start)
-        or NEGATION_AFTER_PATTERN.match(text, end)
-    )
+    return follows_negation(text, start) or bool(NEGATION_AFTER_PATTERN.match(text, end))
 
 
 def find_symptom_mentions(text: str) -> list[SymptomMention]:

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import time, timedelta
 
 from lovage.phrases import compile_phrases
-from lovage.voice.numbers import NUMBER, ONES, TEENS, TENS, parse_number
+from lovage.voice.numbers import MINUTE_TENS, NUMBER, ONES, TEENS, parse_number
 
 WEEKDAYS = ["monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday"]
 MEAL_TIMES = {
@@ -19,10 +19,10 @@ MEAL_TIMES = {
 PERIOD_TIMES = {
     "(?:in )?the (?:middle of the night|early hours)|(?:in|during) the night": time(3),
     "overnight(?! oats)": time(3),
-    "morning": time(8),
+    "morning|first thing|all day(?! breakfast)": time(8),
     "afternoon|arvo": time(15),
     "evening": time(19),
-    "night(?!'s)|tonight": time(20),
+    "night(?!'s)|nights(?= ago)|tonight": time(20),
     "bed ?time|before bed": time(22),
 }
 VAGUE_AMOUNTS = {"three quarters": 0.75, "quarter": 0.25, "half": 0.5, "couple": 2, "few": 3}
@@ -41,11 +41,11 @@ TERMS = {
     "weekday": "|".join(WEEKDAYS),
     "roughly": "about|around|round about|roughly|like|maybe|nearly|almost|over|approximately",
     "hour": rf"2[0-3]|[01]?\d|{TEENS}|{ONES}",
-    "minute": rf"[0-5]\d|(?:oh|o) (?:{ONES})|(?:{TENS})(?: (?:{ONES}))?|{TEENS}",
+    "minute": rf"[0-5]\d|(?:oh|o) (?:{ONES})|(?:{MINUTE_TENS})(?: (?:{ONES}))?|{TEENS}",
     "meridiem": r"[ap]\.? ?m\b\.?",
     # What follows a number that is a time. "About two" followed by a noun is a quantity.
     "time_end": r"$|[,.;!?](?!\d)| (?:i|we|and|but|then|this|last|yesterday|today|in|on|at|for"
-    r"|with|had|ate|after)\b",
+    r"|with|had|ate|after|to|till|until)\b",
 }
 DURATION_SOURCE = (
     r"(?:<roughly> )?(?:(?P<decimal>\d\.\d\d?)|(?P<count><number>)"

@@ -6,8 +6,8 @@ from lovage.foods.mentions import find_mentions
 from lovage.foods.vocabulary import list_unread_words
 from lovage.phrases import clean_text, compile_phrases
 from lovage.voice.clauses import EATING_PATTERN, is_about_meal, split_by_topic
-from lovage.voice.flare_draft import build_flare_draft
-from lovage.voice.meal_draft import build_meal_draft
+from lovage.voice.flare_draft import build_flare_draft, correct_homophones
+from lovage.voice.meal_draft import TIME_PATTERNS, build_meal_draft
 from lovage.voice.schemas import VoiceDrafts, VoiceIntent
 from lovage.voice.symptoms import find_symptom_mentions
 from lovage.voice.time_phrases import MEAL_PATTERN, TERMS
@@ -19,26 +19,28 @@ HAVING_MEAL_PATTERN = compile_phrases(
 )
 # Plans, questions and skipped meals name food that nobody has eaten.
 NOT_EATEN_PATTERN = compile_phrases(
-    "remind me|buy|shopping list|out of (?!10|ten|the)\\w+|tomorrow|recipe for",
+    "remind me|buy|(?:i|we) (?:need|want|fancy)(?! to (?:log|add|record))|craving",
+    "shopping list|out of (?!10|ten|the)\\w+|tomorrow|recipe for",
     "(?:going to|gonna|want to|planning to|i'll|will|might) (?:have|eat|make|cook|order)",
     "^(?:is|are|does|what|what's|how|where)|(?:can|should) i",
     "(?:skipped|missed|no) <meal>",
-    "^(?:i )?(?:haven't|didn't|have not|did not) (?:eat|eaten|have|had)",
+    "^(?:i )?(?:haven't|didn't|have not|did not) (?:eat|eaten|have|had)(?!.* (?:just|only)\\b)",
     terms=TERMS,
 )
+MEAL_CUE_PATTERNS = [EATING_PATTERN, HAVING_PATTERN, MEAL_PATTERN, *TIME_PATTERNS]
 
 
 def is_eaten(text: str, meal_name: str) -> bool:
-    """Without a verb or a meal, most words must be food: not so in "my apple watch broke"."""
+    """Without a verb or a time, most words must be food: not so in "my apple watch broke"."""
     if NOT_EATEN_PATTERN.search(text):
         return False
-    if any(pattern.search(text) for pattern in (EATING_PATTERN, HAVING_PATTERN, MEAL_PATTERN)):
+    if any(pattern.search(text) for pattern in MEAL_CUE_PATTERNS):
         return True
     return len(list_unread_words(meal_name)) <= len(find_mentions(meal_name))
 
 
 def parse_transcript(transcript: str, recorded_at: datetime) -> VoiceDrafts:
-    text = clean_text(transcript)
+    text = correct_homophones(clean_text(transcript))
     symptom_mentions = find_symptom_mentions(text)
     meal_text = flare_text = text
     if symptom_mentions:

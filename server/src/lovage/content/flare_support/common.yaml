@@ -37,9 +37,9 @@ facts:
     the portion and end the experiment.
   conflicting_food: I’d leave the {foods} for now, as you’re avoiding {triggers}.
   harsh_food: I’d go easy on the {foods} today. I see none of your triggers there, but it can be hard on a sensitive gut.
-  gentle_food: I see none of your triggers in {foods}. Keep it plain, and start with a little.
+  gentle_food: I see none of your triggers in {foods}. If it usually suits you, start with a little.
 
-# Follows the prompt to seek medical care, when the message is about nothing else.
+# Follows the prompt to seek medical care, in place of advice that could delay it.
 after_red_flag:
   - I know that can be worrying. It isn’t something to put down to IBS without having it checked.
   - When you call, say what you noticed and when it began. Ask someone to be with you if you can.
@@ -61,6 +61,8 @@ choices:
   - Try telling me what’s bothering you most, or pick an option below.
   - You could ask about pain, bloating, food or calming down.
   - A few words on how you feel is enough, or choose one of the options below.
+# Follows those two lines, because a message that was not understood may be about a crisis.
+urgent_help_line: If you feel unsafe or need help urgently, call your local emergency number.
 
 # Followed by a general tip, once every passage of an intent has been used.
 exhausted:

@@ -3,17 +3,23 @@
 - id: self_harm
   kind: crisis
   patterns:
-    - suicid\w*|self ?harm\w*|unalive\w*|kms
-    - (?:kill|hurt|harm|cut|cutt|hang|top|topp|off|injur|injure|poison)(?:ing|ed)? my ?self
+    - suicid\w*|self ?harm\w*|unalive\w*|(?<!\d )(?<!few )kms
+    - (?:kill|hurt|harm|cut|cutt|hang|top|topp|off|injur|injure|poison)(?:ing|ed)? my ?self(?! up)
     - (?:end|ending|take|taking) my (?:own )?life|end(?:ing)? (?:it all|things|everything)|(?:slit|cut)\w* my wrists?
     - (?:want to|wanna|going to|gonna|thinking (?:of|about)|thought (?:of|about)|feel like) (?:just )?end(?:ing)? it
     - (?:want(?:ed|ing)? to|wanna|rather|ready to|deserve to|wish i could|hope i|let me|should) (?:just )?(?:die|be dead|disappear|stop existing)
     - wish i (?:was|were|wasn't|weren't|had never been|'d never been) (?:dead|alive|born|never born|here)
-    - better off (?:dead|without me|if i)|(?:not|never) wake up|(?:no one|nobody) would (?:miss me|care if i)
+    - better off (?:dead|without me|if i)|(?:(?:and|to|just|rather) not|never|hope i don't) wake up|(?:no one|nobody) would (?:miss me|care if i)
     - (?:don't|do not|no longer) (?:want to|wanna) (?:live|be alive|be here|be around|exist|wake up|go on(?! (?:the|a|holiday)))
-    - (?:not|isn't) worth living|(?:no|the|any) (?:point|reason) (?:in |to |of )?(?:living|live|going on|carrying on|being alive)
+    - (?:not|isn't) worth living|life(?:'s| is| feels)? (?:(?:just )?(?:not|isn't) worth|pointless|meaningless)|(?:point|reason) (?:in |to |of |for )?(?:keep |keep on |me )?(?:living|live|life|go(?:ing)? on|carry(?:ing)? on|(?:be|being|stay|staying) (?:alive|here))
     - (?:can't|cannot) (?:go on(?! (?:the|a|holiday))|carry on|keep living|live like this)|(?:tired|sick) of (?:living|life|being alive)
-    - (?:think|thinking|thoughts) (?:about|of) (?:dying|death)|(?:done with|give up on) life
+    - (?:think|thinking|thoughts) (?:about|of) (?:dying|death)|(?:done with|(?:give|giving) up on|hate being) (?:life|alive)
+    - (?:jump|jumping|step|stepping|(?:throw|throwing) my ?self|driv(?:e|ing)) (?:off|in front of|under|from) (?:an?|the|my) (?:bridge|building|roof|cliff|balcony|window)|in front of an? (?:train|bus|car|truck)
+    - (?:been|started|start|like|to|about) cutting(?=\W*$| (?:again|my (?:arms?|legs?|skin))\b)|(?:take|taking|swallow|swallowing) (?:all (?:of )?(?:my|the|these) (?:pills|tablets|meds)|(?:a|the) whole (?:pack|packet|bottle|box))
+    - (?:shoot|drown|burn|starv|starve|stab|stabb|punish|hit|hitt)(?:ing)? my ?self|do(?:ing)? (?:something (?:stupid|drastic|to my ?self)|my ?self in)
+    - (?:feel|feeling|felt) like dying|dark thoughts|(?:not|don't feel) safe (?:with|from|by) my ?self|see (?:no|any) way out
+    - (?:won't|not going to) be (?:here|around|alive) (?:much longer|for long|any ?more)|(?:can't|cannot) (?:keep going|live any ?more)|want (?:my life|it all|everything) to (?:end|be over|stop)
+    - if i (?:was|were) (?:dead|gone)|if i (?:wasn't|weren't) (?:here|around|alive)|rather not (?:be alive|be here|exist|live)|i (?:was|were) dead
   passages:
     - >-
       I’m so sorry you’re feeling this way. If you might harm yourself, or already have, call your
@@ -61,12 +67,24 @@
       today, and straight away if you have pain or bleeding.
     - In pregnancy, check with a midwife or pharmacist before any medicine or herbal remedy.
 
+- id: allergy
+  topic: allergies
+  patterns:
+    - (?<!am i )allergic|allerg(?:y|ies)|hives
+  overrides: [food, drink]
+  passages:
+    - >-
+      Never eat a food you’re allergic to, whatever I suggest, as I only know your playbook. If you
+      think you’re reacting to one now, follow your allergy plan and call your local emergency number.
+    - Allergies need a clinician’s advice. For today, keep to foods you know are safe for you.
+
 - id: worse
+  is_negatable: true
   topic: a worsening flare
   quick_reply: It’s getting worse
   patterns:
-    - worse|worsen\w*|unbearable|excruciating|more (?:intense|painful)|(?:can't|cannot) (?:stand up|walk|move)
-    - "(?:no|not|isn't|hasn't|haven't|don't|doesn't|won't)(?: (?:got|getting|feel|feeling|any|much|really))* (?:better|easing|eased|improving|improved|settling|go away|going away)"
+    - worse|worsen\w*|ramping up|building up|intensif\w+|escalat\w+|getting (?:stronger|sharper|bad)|(?:it's|come|came) back|(?:8|9|10|eight|nine|ten) ?(?:/|out of) ?(?:10|ten)|unbearable|excruciating|more (?:intense|painful)|(?:can't|cannot) (?:stand up|walk|move)
+    - "(?:no|not|isn't|hasn't|haven't|don't|doesn't|won't)(?: (?:got|getting|feel|feeling|any|much|really))* (?:better|easing|eased|improving|improved|settling|settled|letting up|go away|going away)"
     - (?:nothing(?:'s| is| has)?|not|isn't|didn't|doesn't|hasn't) (?:really )?(?:help(?:s|ed|ing)?|work(?:s|ed|ing)?)
   overrides: [better, at_work]
   follow_ups: [medicines, anxious]

@@ -1,10 +1,11 @@
 - id: better
+  is_negatable: true
   kind: acknowledgement
   quick_reply: I’m feeling better
   patterns:
-    - (?<!get )(?<!to feel )(?<!me feel )(?<!can i feel )(?<!do i feel )better(?! (?:to|for|if))|easing|eased|improv(?:ed|ing)|settl(?:ed|ing)|subsid\w+|calmed down
+    - (?<!get )(?<!to feel )(?<!me feel )(?<!can i feel )(?<!do i feel )better(?! (?:to|for|if))|easing|eased|(?:starting|started|beginning) to (?:ease|settle|pass|fade|calm)|(?:dying|died|calming) down|wearing off|letting up|fading|less (?:pain\w*|bloat\w+|sore|intense)|on the mend|improv(?:ed|ing)|settl(?:ed|ing)|subsid\w+|calmed down
     - (?:that|it|this)(?:'s| is| has)? (?:really )?(?:helped|helps|helping|worked|passed|passing|over)|not (?:as|so|too) bad
-    - (?:i'm|i am|feel|feeling) (?:fine|ok|okay|alright|all right|good)|(?:has|have|is|are|it's|pain's) (?:gone|stopped)(?! (?:up|to|on)\b)
+    - (?:i'm|i am|feel|feeling) (?:fine|ok|okay|alright|all right|good)|(?:has|have|is|are|it's|pain's) (?:gone|stopped)(?=\W*$|[,.!]| (?:now|away|thanks)\b)
   overrides: [pain, bloating, gas, diarrhoea, constipation, urgency, nausea, heat, relaxation]
   follow_ups: [food, why, prevention]
   passages:
@@ -29,7 +30,7 @@
   topic: finding a toilet
   patterns:
     - >-
-      (?:need|find|where|where's|nearest|closest|no)(?: \w+){0,3} (?:toilets?|loo|bathroom|rest ?room|washroom|dunny|wc)
+      (?:need|find|is there|looking for|where|where's|nearest|closest|no)(?: \w+){0,3} (?:toilets?|loo|bathroom|rest ?room|washroom|dunny|wc)
   shortcuts: [toilets]
   follow_ups: [urgency]
   passages:
@@ -54,11 +55,12 @@
       then test one suspect with an experiment.
 
 - id: anxious
+  is_negatable: true
   topic: feeling anxious
   quick_reply: I feel anxious
   patterns:
     - anxious|anxiety|panic\w*|scared|afraid|frightened|terrified|worr(?:y|ied|ying)|nervous|on edge
-    - stress(?:ed|ful|ing)?|overwhelm\w+|freaking out|spiral\w*|tense
+    - stress(?:ed|ful|ing)?|overwhelm\w+|freaking out|heart(?:'s| is)? (?:racing|pounding)|dread\w*|spiral\w*|tense
   shortcuts: [meditation]
   follow_ups: [relaxation]
   passages:
@@ -73,9 +75,10 @@
       your jaw. A short meditation can keep you company.
 
 - id: low_mood
+  is_negatable: true
   topic: feeling low
   patterns:
-    - fed up|frustrat\w+|sad|depress\w+|hopeless|miserable|cry(?:ing)?|in tears|lonely|alone|angry|embarrass\w+|ashamed
+    - fed up|frustrat\w+|sad|depress\w+|hopeless|miserable|cry(?:ing)?|in tears|lonely|worthless|upset(?! (?:stomach|tummy))|so over (?:it|this)|(?:not|isn't) fair|unfair|why me|alone|angry|embarrass\w+|ashamed
     - (?:sick|tired) of|hate (?:this|my|it)|(?:can't|cannot) (?:cope|take (?:it|this)|do this|deal)|had enough|(?:feel|feeling) (?:so |really )?(?:low|down)|ruin\w+
   overrides: [tired]
   shortcuts: [meditation]
@@ -88,6 +91,7 @@
     - If feeling low is lasting beyond your flares, tell a clinician. There’s help for that side too.
 
 - id: at_work
+  is_negatable: true
   topic: flares at work
   quick_reply: I’m at work
   patterns:
@@ -139,8 +143,8 @@
   passages:
     - "{food_check}"
     - >-
-      When you feel ready, keep it small and plain: perhaps {gentle_foods}. I’ve left out anything
-      you’re avoiding.
+      When you feel ready, keep it small and plain: perhaps {gentle_foods}. I’ve left out your
+      triggers. Skip anything you’re allergic to.
     - Small, regular meals tend to sit better than skipping one. Go easy on fried and spicy food today.
     - Eat slowly, sitting down, and stop before you’re full. Meal Ideas leaves out your triggers.
 
@@ -148,7 +152,7 @@
   topic: what to drink
   quick_reply: What can I drink?
   patterns:
-    - drinks?|drinking|thirsty|(?:de|re)?hydrat\w+|water(?! bottle)|(?<!for )tea|coffee|alcohol|wine|beer
+    - drinks?|drinking|sips?|thirsty|(?:de|re)?hydrat\w+|(?<!like )water(?! bottle)|(?<!for )tea|coffee|alcohol|wine|beer
   follow_ups: [food]
   passages:
     - "{food_check}"

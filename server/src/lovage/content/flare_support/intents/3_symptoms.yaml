@@ -94,9 +94,10 @@
     - Eating slowly means less swallowed air. Beans, onions and fizzy drinks can wait for another day.
 
 - id: dizzy
+  is_negatable: true
   topic: dizziness
   patterns:
-    - dizzy|dizziness|light ?headed|woozy|shaky|shaking|clammy
+    - dizzy|dizziness|light ?headed|woozy|spinning|giddy|wobbly|unsteady|shaky|shaking|clammy
   follow_ups: [drink]
   passages:
     - >-
@@ -105,6 +106,7 @@
     - Get up slowly, and have someone nearby. Dizziness that keeps returning needs a clinician today.
 
 - id: heartburn
+  is_negatable: true
   topic: heartburn
   patterns:
     - heart ?burn|reflux|indigestion|acid
@@ -113,6 +115,7 @@
     - Leave a few hours between eating and lying down. If it happens on most days, tell a clinician.
 
 - id: tired
+  is_negatable: true
   topic: tiredness
   patterns:
     - tired|exhausted|drained|fatigued?|knackered|shattered|wiped out|worn out|weak|no energy

@@ -64,8 +64,8 @@
   quick_reply: What else can I try?
   is_fallback: true
   patterns:
-    - help|feel better|(?:what|anything|something) else|what (?:can|should|do) i (?:do|try)|what now|now what|tips?|ideas?|advice|suggestions?|(?:tell me|any) more
-    - awful|terrible|horrible|rough|rubbish|crook|unwell|bad|not (?:good|great|well|ok|okay)|ugh+|flare|flaring|the same|^(?:yes|yeah|yep|more)
+    - help|feel better|(?:what|anything|something) else|what (?:can|should|do) i (?:do|try)|what now|what to do|now what|tips?|ideas?|advice|suggestions?|(?:tell me|any) more
+    - awful|terrible|horrible|rough|rubbish|crook|unwell|bad|(?:not|not feeling|don't feel) (?:good|great|well|ok|okay|fine|right)|ugh+|flare|flaring|the same|^(?:yes|yeah|yep|more)
   shortcuts: [meditation]
   passages:
     - Let’s take one thing at a time. Get as warm and comfortable as you can. What’s bothering you most?
