@@ -48,7 +48,7 @@ export function resolveContents(index: FoodIndex, meal: MealText): Contents {
   const keys = new Set([
     // A group or tag id in the text counts too: "spicy chicken".
     ...allTerms.filter((term) => !term.negation).map((term) => term.text),
-    ...presentFoods.flatMap((food) => [...food.groups, ...food.tags]),
+    ...listClassIds(presentFoods),
   ]);
   const statedNames = new Set(statedFoods.map((food) => food.name));
   return {
@@ -108,8 +108,7 @@ function expandDish(
   const droppedTags = [...removedKeys, ...ingredients.flatMap((food) => food.tags)];
   const ownTags = dish.tags.filter((tag) => !droppedTags.includes(tag));
   const parts = ingredients.flatMap((food) => {
-    if (replacedNames.includes(food.name)) return [];
-    if (hasCommonKey(removedKeys, [food.name, ...food.sources])) return [];
+    if (replacedNames.includes(food.name) || isKindOf(index, food, removedKeys)) return [];
     if (food.isDish) return expandDish(index, food, removedKeys, replacedNames);
     if (hasCommonKey(removedKeys, food.tags)) return [];
     return [buildFreeFromVariant(index, food, removedKeys)];
@@ -117,21 +116,35 @@ function expandDish(
   return [{ ...dish, groups: [], tags: ownTags }, ...parts];
 }
 
+/** Follows first sources only: a sausage is a kind of pork, and merely contains onion. */
+function isKindOf(index: FoodIndex, food: Food, names: string[]): boolean {
+  if (names.includes(food.name)) return true;
+  const firstSource = index.foods.get(food.sources[0] ?? '');
+  return firstSource !== undefined && isKindOf(index, firstSource, names);
+}
+
 /** Returns `food` without `keys`: a gluten-free bagel has no wheat, and so no fructans. */
 function buildFreeFromVariant(index: FoodIndex, food: Food, keys: string[]): Food {
   if (!hasCommonKey(keys, listKeys(food))) return food;
-  const removedSources = listFoods(index, food.sources).filter((source) =>
-    hasCommonKey(keys, [source.name, ...source.tags]),
+  const sources = listFoods(index, food.sources);
+  const kept = sources.filter(
+    (source) => !hasCommonKey(keys, [source.name, ...source.sources, ...source.tags]),
   );
-  const removedKeys = new Set([...keys, ...removedSources.flatMap(listKeys)]);
-  const groups = food.groups.filter((group) => !removedKeys.has(group));
+  const keptIds = listClassIds(kept);
+  const removedIds = [...keys, ...listClassIds(sources).filter((id) => !keptIds.includes(id))];
+  if (keys.includes('dairy')) removedIds.push('lactose');
+  const groups = food.groups.filter((group) => !removedIds.includes(group));
   return {
     ...food,
     level: groups.length > 0 ? food.level : 'low',
     groups,
-    tags: food.tags.filter((tag) => !removedKeys.has(tag)),
-    sources: food.sources.filter((source) => !removedKeys.has(source)),
+    tags: food.tags.filter((tag) => !removedIds.includes(tag)),
+    sources: kept.map((source) => source.name),
   };
+}
+
+function listClassIds(foods: Food[]): string[] {
+  return foods.flatMap((food) => [...food.groups, ...food.tags]);
 }
 
 /** Keeps one food of each name: of two variants, the one with more groups. */

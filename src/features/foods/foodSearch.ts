@@ -11,8 +11,8 @@ const RANK = { exact: 0, nameStart: 1, aliasStart: 2, nameWord: 3, aliasWord: 4 
 
 type SearchEntry = {
   food: Food;
-  /** The normalised phrase with a space before each word, so that " pea" finds a word's start. */
-  text: string;
+  /** The words of one normalised name or alias of `food`. */
+  words: string[];
   isName: boolean;
   /** The number of catalog entries that use `food`, as a measure of how common it is. */
   usageCount: number;
@@ -21,25 +21,29 @@ type SearchEntry = {
 type SearchTable = {
   entries: SearchEntry[];
   /** Each distinct word of `entries`, and the same word without doubled letters. */
-  words: { word: string; collapsedWord: string }[];
+  vocabulary: { word: string; collapsedWord: string }[];
 };
 
-// Built on the first search, so that opening the app does not wait for it.
+/** The catalog words that one typed word may stand for. */
+type WordMatch = { typedWord: string; words: Set<string> };
+
+// Built by the first search, even with an empty query, so that neither app start nor the first
+// keystroke waits for it.
 const searchTables = new WeakMap<FoodIndex, SearchTable>();
 
 /** Returns the foods that match a partly typed `query`, best first. */
 export function searchFoods(index: FoodIndex, query: string, limit = DEFAULT_RESULT_LIMIT): Food[] {
-  const phrase = normalizePhrase(query);
-  if (phrase === '') return [];
   const table = searchTables.get(index) ?? buildSearchTable(index);
   searchTables.set(index, table);
+  const phrase = normalizePhrase(query);
+  if (phrase === '') return [];
 
-  const spellingsByWord = phrase.split(' ').map((word) => listSpellings(table, word));
+  const wordMatches = phrase.split(' ').map((typedWord) => matchWord(table, typedWord));
   const matches = table.entries
-    .filter(({ text }) =>
-      spellingsByWord.every((spellings) => spellings.some((spelling) => text.includes(spelling))),
+    .filter(({ words }) =>
+      wordMatches.every((match) => words.some((word) => match.words.has(word))),
     )
-    .map((entry) => ({ food: entry.food, rank: rankMatch(entry, spellingsByWord) }))
+    .map((entry) => ({ food: entry.food, rank: rankEntry(entry, wordMatches) }))
     .sort((first, second) => first.rank - second.rank);
   return [...new Set(matches.map((match) => match.food))].slice(0, limit);
 }
@@ -51,13 +55,17 @@ function buildSearchTable(index: FoodIndex): SearchTable {
   for (const [phrase, name] of index.phrases) {
     const food = index.foods.get(name);
     if (!food) continue;
-    const usageCount = usageCounts.get(name) ?? 0;
-    entries.push({ food, text: ` ${phrase}`, isName: namePhrases.has(phrase), usageCount });
+    entries.push({
+      food,
+      words: phrase.split(' '),
+      isName: namePhrases.has(phrase),
+      usageCount: usageCounts.get(name) ?? 0,
+    });
   }
-  const words = new Set([...index.phrases.keys()].join(' ').split(' '));
+  const words = new Set(entries.flatMap((entry) => entry.words));
   return {
     entries: entries.sort(compareEntries),
-    words: [...words].map((word) => ({ word, collapsedWord: collapseRepeats(word) })),
+    vocabulary: [...words].map((word) => ({ word, collapsedWord: collapseRepeats(word) })),
   };
 }
 
@@ -80,14 +88,16 @@ function compareEntries(first: SearchEntry, second: SearchEntry): number {
   );
 }
 
-/** Returns `typedWord` if a catalog word starts with it, or else its corrections, after a space. */
-function listSpellings(table: SearchTable, typedWord: string): string[] {
-  const isPrefix = table.words.some(({ word }) => word.startsWith(typedWord));
-  if (isPrefix || typedWord.length < MIN_TYPO_LENGTH) return [` ${typedWord}`];
-  const collapsedTypedWord = collapseRepeats(typedWord);
-  return table.words
-    .filter(({ collapsedWord }) => isPrefixWithinOneEdit(collapsedTypedWord, collapsedWord))
-    .map(({ word }) => ` ${word}`);
+/** Matches the words that start with `typedWord` or, if none does, with a correction of it. */
+function matchWord({ vocabulary }: SearchTable, typedWord: string): WordMatch {
+  let matches = vocabulary.filter(({ word }) => word.startsWith(typedWord));
+  if (matches.length === 0 && typedWord.length >= MIN_TYPO_LENGTH) {
+    const prefix = collapseRepeats(typedWord);
+    matches = vocabulary.filter(({ collapsedWord }) =>
+      isPrefixWithinOneEdit(prefix, collapsedWord),
+    );
+  }
+  return { typedWord, words: new Set(matches.map(({ word }) => word)) };
 }
 
 /** Allows one inserted, omitted, substituted or transposed letter, but not in first position. */
@@ -111,15 +121,12 @@ function collapseRepeats(word: string): string {
   return word.replace(/(.)\1+/g, '$1');
 }
 
-function rankMatch(entry: SearchEntry, spellingsByWord: string[][]): number {
-  const words = entry.text.split(/(?= )/);
+function rankEntry({ words, isName }: SearchEntry, wordMatches: WordMatch[]): number {
   const isExact =
-    words.length === spellingsByWord.length &&
-    words.every((word, position) => spellingsByWord[position]?.includes(word));
+    words.length === wordMatches.length &&
+    wordMatches.every((match, position) => match.typedWord === words[position]);
   if (isExact) return RANK.exact;
-  const isStart = spellingsByWord.every((spellings, position) =>
-    spellings.some((spelling) => words[position]?.startsWith(spelling)),
-  );
-  if (isStart) return entry.isName ? RANK.nameStart : RANK.aliasStart;
-  return entry.isName ? RANK.nameWord : RANK.aliasWord;
+  const isStart = wordMatches.every((match, position) => match.words.has(words[position] ?? ''));
+  if (isStart) return isName ? RANK.nameStart : RANK.aliasStart;
+  return isName ? RANK.nameWord : RANK.aliasWord;
 }

@@ -11,6 +11,13 @@ const PHRASE_SEPARATORS = new Set([
 ]);
 /** A clause with one of these offers a change and does not state it: "gluten-free on request". */
 const OFFER_WORDS = new Set('available option options optional request ask can'.split(' '));
+const GROUP_IDS = ['fructans', 'gos', 'lactose', 'fructose', 'sorbitol', 'mannitol'];
+/** Each diet omits these keys from the noun phrase that it describes: "vegan lasagne". */
+const DIET_OMISSIONS = new Map([
+  ['vegan', ['meat', 'seafood', 'egg', 'dairy', 'honey']],
+  ['vegetarian', ['meat', 'seafood']],
+  ['low fodmap', ['onion', 'garlic', 'wheat', ...GROUP_IDS]],
+]);
 
 /** A food that the text names, and the food names, group ids and tag ids left out of it. */
 export type StatedFood = {
@@ -39,12 +46,18 @@ export function listStatedFoods(terms: Term[]): StatedFood[] {
       : [],
   );
   for (const term of indexedTerms) {
-    const isChange = term.negation !== undefined || Boolean(term.food?.replaces.length);
-    if (!isChange || offerClauses.has(term.clauseIndex)) continue;
-    const others = statedFoods.filter((stated) => stated.termIndex !== term.termIndex);
-    const described =
-      term.negation === 'suffix' ? listDescribedFoods(terms, term.termIndex, others) : [];
-    applyChange(term, described.length ? described : listFoodsInScope(term.clauseIndex, others));
+    if (offerClauses.has(term.clauseIndex)) continue;
+    const dietKeys = findDietOmissions(terms, term);
+    if (term.negation || term.food?.replaces.length) {
+      const others = statedFoods.filter((stated) => stated.termIndex !== term.termIndex);
+      const isSuffix = term.negation === 'suffix';
+      const described = isSuffix ? listDescribedFoods(terms, term.termIndex, others) : [];
+      applyChange(term, described.length ? described : listFoodsInScope(term.clauseIndex, others));
+    } else if (dietKeys) {
+      for (const stated of listDescribedFoods(terms, term.termIndex, statedFoods)) {
+        stated.freeFromKeys.push(...dietKeys);
+      }
+    }
   }
   return statedFoods;
 }
@@ -57,9 +70,17 @@ function indexTerms(terms: Term[]): IndexedTerm[] {
   });
 }
 
-/** Returns the `candidates` in the noun phrase after the first "free" that follows `start`. */
+/** Returns the keys of the diet whose one-word or two-word name ends with `term`. */
+function findDietOmissions(terms: Term[], term: IndexedTerm): string[] | undefined {
+  const previousText = terms[term.termIndex - 1]?.text ?? '';
+  return DIET_OMISSIONS.get(term.text) ?? DIET_OMISSIONS.get(`${previousText} ${term.text}`);
+}
+
+/** Returns the `candidates` in the noun phrase that the term at `start` describes. */
 function listDescribedFoods(terms: Term[], start: number, candidates: StatedFood[]): StatedFood[] {
-  let end = terms.findIndex((term, index) => index >= start && term.text === 'free');
+  // In "gluten and dairy free", the "and" does not end the phrase.
+  const hasSharedSuffix = terms[start + 2]?.negation === 'suffix';
+  let end = hasSharedSuffix ? start + 2 : start;
   while (end < terms.length && !PHRASE_SEPARATORS.has(terms[end]?.text ?? '')) end += 1;
   return candidates.filter((stated) => start < stated.termIndex && stated.termIndex < end);
 }

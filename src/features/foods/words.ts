@@ -3,14 +3,23 @@
 export const CLAUSE_SEPARATORS: ReadonlySet<string> = new Set(',;.:!?()[]|\n');
 
 const IGNORED_CHARACTERS = /[\u0300-\u036f'’`]/g;
-const WITHOUT_ABBREVIATION = /\bw\/o(?:ut)?\b/g;
+const EXPANSIONS: Record<string, string> = {
+  '&': 'and',
+  'w/o': 'without',
+  gf: 'gluten free',
+  df: 'dairy free',
+};
+const ABBREVIATION = /&|\b(?:w\/o|gf|df)\b/g;
 const TOKEN = /\p{L}+|\d+|[,;.:!?()[\]|\n/]/gu;
 const LETTER_OR_DIGIT = /[\p{L}\d]/u;
 
 /** Splits `text` into lower-case words without accents, numbers and punctuation marks. */
 export function tokenize(text: string): string[] {
   const foldedText = text.toLowerCase().normalize('NFD').replace(IGNORED_CHARACTERS, '');
-  const expandedText = foldedText.replace(WITHOUT_ABBREVIATION, 'without').replace(/&/g, ' and ');
+  const expandedText = foldedText.replace(
+    ABBREVIATION,
+    (match) => ` ${EXPANSIONS[match] ?? match} `,
+  );
   return expandedText.match(TOKEN) ?? [];
 }
 

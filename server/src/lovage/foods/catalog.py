@@ -13,7 +13,8 @@ __all__ = ["Catalog", "Food", "load_catalog"]
 
 # Inflections of catalog phrases that mean something else: "green" is not one of the "greens".
 FALSE_INFLECTIONS = frozenset(
-    {"bitter", "crisp", "fry", "green", "grit", "spirit", "sprinkle", "sweet", "slider", "tender"}
+    {"bitter", "co", "crisp", "fry", "green", "grit", "lay", "papa", "preserve", "pulse", "ramp"}
+    | {"spirit", "sprinkle", "supplies", "sweet", "tender"}
 )
 
 

@@ -1,5 +1,6 @@
 """The catalog as the JSON document that phones cache."""
 
+import gzip
 import hashlib
 from dataclasses import dataclass
 from functools import cache
@@ -15,6 +16,7 @@ class CatalogDocument:
     # A digest of the content, so that every process reports the same version.
     version: str
     body: bytes
+    gzipped_body: bytes
 
 
 @cache
@@ -30,4 +32,5 @@ def build_catalog_document() -> CatalogDocument:
     )
     digest = hashlib.sha256(document.model_dump_json().encode()).hexdigest()
     document.version = digest[:VERSION_LENGTH]
-    return CatalogDocument(document.version, document.model_dump_json(by_alias=True).encode())
+    body = document.model_dump_json(by_alias=True).encode()
+    return CatalogDocument(document.version, body, gzip.compress(body))

@@ -49,8 +49,7 @@ def resolve_contents(
     present_foods = stated_foods + usual_foods
     sources = [catalog.foods[source] for food in present_foods for source in food.sources]
     # A group or tag id in the text counts too: "spicy chicken".
-    keys = {term.text for term in all_terms if not term.negation}
-    keys.update(key for food in present_foods for key in food.groups + food.tags)
+    keys = {term.text for term in all_terms if not term.negation} | list_class_ids(present_foods)
     stated_names = {food.name for food in stated_foods}
     return Contents(
         stated_foods=deduplicate_foods(stated_foods),
@@ -104,7 +103,7 @@ def expand_dish(dish: Food, removed_keys: set[str], replaced_names: set[str]) ->
     own_tags = tuple(tag for tag in dish.tags if tag not in dropped_tags)
     yield dish.model_copy(update={"groups": (), "tags": own_tags})
     for food in ingredients:
-        if food.name in replaced_names or not removed_keys.isdisjoint((food.name, *food.sources)):
+        if food.name in replaced_names or is_kind_of(food, removed_keys):
             continue
         if food.is_dish:
             yield from expand_dish(food, removed_keys, replaced_names)
@@ -112,23 +111,35 @@ def expand_dish(dish: Food, removed_keys: set[str], replaced_names: set[str]) ->
             yield build_free_from_variant(food, removed_keys)
 
 
+def is_kind_of(food: Food, names: set[str]) -> bool:
+    """Follow first sources only: a sausage is a kind of pork, and merely contains onion."""
+    if food.name in names:
+        return True
+    return bool(food.sources) and is_kind_of(load_catalog().foods[food.sources[0]], names)
+
+
 def build_free_from_variant(food: Food, keys: set[str]) -> Food:
     """Return `food` without `keys`: a gluten-free bagel has no wheat, and so no fructans."""
     if keys.isdisjoint(list_keys(food)):
         return food
-    removed_keys = set(keys)
-    for source in (load_catalog().foods[name] for name in food.sources):
-        if not keys.isdisjoint((source.name, *source.tags)):
-            removed_keys |= list_keys(source)
-    groups = tuple(group for group in food.groups if group not in removed_keys)
+    sources = [load_catalog().foods[name] for name in food.sources]
+    kept = [source for source in sources if keys.isdisjoint(list_keys(source) - {*source.groups})]
+    removed_ids = keys | (list_class_ids(sources) - list_class_ids(kept))
+    if "dairy" in keys:
+        removed_ids.add("lactose")
+    groups = tuple(group for group in food.groups if group not in removed_ids)
     return food.model_copy(
         update={
             "level": food.level if groups else "low",
             "groups": groups,
-            "tags": tuple(tag for tag in food.tags if tag not in removed_keys),
-            "sources": tuple(source for source in food.sources if source not in removed_keys),
+            "tags": tuple(tag for tag in food.tags if tag not in removed_ids),
+            "sources": tuple(source.name for source in kept),
         }
     )
+
+
+def list_class_ids(foods: Iterable[Food]) -> set[str]:
+    return {class_id for food in foods for class_id in food.groups + food.tags}
 
 
 def deduplicate_foods(foods: Iterable[Food]) -> tuple[Food, ...]:

@@ -2,15 +2,23 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass, field
+from typing import get_args
 
 from lovage.foods.catalog import Food
 from lovage.foods.mentions import Term
 from lovage.foods.words import CLAUSE_SEPARATORS, includes_phrase
+from lovage.schemas import FodmapGroup
 
 # These end the noun phrase that "gluten-free" describes.
 PHRASE_SEPARATORS = CLAUSE_SEPARATORS | {"and", "or", "with", "w", "on", "in", "plus", "then"}
 # A clause with one of these offers a change and does not state it: "gluten-free on request".
 OFFER_WORDS = frozenset({"available", "option", "options", "optional", "request", "ask", "can"})
+# Each diet omits these keys from the noun phrase that it describes: "vegan lasagne".
+DIET_OMISSIONS = {
+    "vegan": ("meat", "seafood", "egg", "dairy", "honey"),
+    "vegetarian": ("meat", "seafood"),
+    "low fodmap": ("onion", "garlic", "wheat", *get_args(FodmapGroup)),
+}
 
 
 @dataclass
@@ -41,12 +49,16 @@ def list_stated_foods(terms: Sequence[Term]) -> list[StatedFood]:
         if term.food and not term.negation
     ]
     for index, term in enumerate(terms):
-        is_change = term.negation or (term.food and term.food.replaces)
-        if not is_change or clause_indexes[index] in offer_clauses:
+        if clause_indexes[index] in offer_clauses:
             continue
-        others = [stated for stated in stated_foods if stated.term_index != index]
-        described = list_described_foods(terms, index, others) if term.negation == "suffix" else []
-        apply_change(term, described or list_foods_in_scope(clause_indexes[index], others))
+        if term.negation or (term.food and term.food.replaces):
+            others = [stated for stated in stated_foods if stated.term_index != index]
+            is_suffix = term.negation == "suffix"
+            described = list_described_foods(terms, index, others) if is_suffix else []
+            apply_change(term, described or list_foods_in_scope(clause_indexes[index], others))
+        elif diet_keys := find_diet_omissions(terms, index):
+            for stated in list_described_foods(terms, index, stated_foods):
+                stated.free_from_keys.update(diet_keys)
     return stated_foods
 
 
@@ -59,11 +71,20 @@ def list_clause_indexes(terms: Sequence[Term]) -> list[int]:
     return clause_indexes
 
 
+def find_diet_omissions(terms: Sequence[Term], index: int) -> tuple[str, ...] | None:
+    """Return the keys of the diet whose one-word or two-word name ends at `index`."""
+    text = terms[index].text
+    previous_text = terms[index - 1].text if index > 0 else ""
+    return DIET_OMISSIONS.get(text) or DIET_OMISSIONS.get(f"{previous_text} {text}")
+
+
 def list_described_foods(
     terms: Sequence[Term], start: int, candidates: list[StatedFood]
 ) -> list[StatedFood]:
-    """Return the `candidates` in the noun phrase after the first "free" that follows `start`."""
-    end = next(index for index in range(start, len(terms)) if terms[index].text == "free")
+    """Return the `candidates` in the noun phrase that the term at `start` describes."""
+    # In "gluten and dairy free", the "and" does not end the phrase.
+    has_shared_suffix = start + 2 < len(terms) and terms[start + 2].negation == "suffix"
+    end = start + 2 if has_shared_suffix else start
     while end < len(terms) and terms[end].text not in PHRASE_SEPARATORS:
         end += 1
     return [stated for stated in candidates if start < stated.term_index < end]

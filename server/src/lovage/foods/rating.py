@@ -4,13 +4,21 @@ from collections.abc import Sequence
 
 from lovage.foods.conflicts import Conflict, find_conflict, is_stated_food
 from lovage.foods.content_files import get_highest_level
-from lovage.foods.contents import Contents, resolve_contents
-from lovage.foods.schemas import FoodRating, TriggerConflict
+from lovage.foods.contents import Contents, list_keys, resolve_contents
+from lovage.foods.mentions import find_mentions
+from lovage.foods.schemas import Food, FoodRating, TriggerConflict
 from lovage.foods.vocabulary import correct_spelling, list_unread_words
 from lovage.schemas import FodmapLevel
 from lovage.triggers.models import Trigger
 
 MAX_QUESTION_INGREDIENT_COUNT = 3
+
+SAVOURY_CATEGORIES = frozenset(
+    {"meat and eggs", "fish and seafood", "vegetables", "pulses and soy"}
+)
+FLAVOURING_CATEGORIES = frozenset({"herbs and spices", "condiments"})
+FLAVOURING_NAMES = frozenset({"wine", "vinegar", "balsamic vinegar"})
+TABLE_SEASONINGS = frozenset({"salt", "black pepper", "mayonnaise"})
 
 
 def rate_item(name: str, description: str, triggers: Sequence[Trigger]) -> FoodRating:
@@ -18,7 +26,8 @@ def rate_item(name: str, description: str, triggers: Sequence[Trigger]) -> FoodR
     text = correct_spelling(f"{name}\n{description}", protected_phrases=trigger_names)
     contents = resolve_contents(text)
     unread_words = list_unread_words(text)
-    level = compute_level(contents, has_unread_words=bool(unread_words))
+    is_incomplete = bool(unread_words) or (not description.strip() and is_recipe_title(text))
+    level = compute_level(contents, is_incomplete)
     conflicts = [conflict for trigger in triggers if (conflict := find_conflict(contents, trigger))]
 
     foods = [food for food in contents.stated_foods + contents.usual_foods if not food.is_dish]
@@ -37,11 +46,37 @@ def rate_item(name: str, description: str, triggers: Sequence[Trigger]) -> FoodR
     )
 
 
-def compute_level(contents: Contents, has_unread_words: bool) -> FodmapLevel:
-    """Return the highest level of any ingredient. "low" requires that every word was read."""
+def is_recipe_title(text: str) -> bool:
+    """Return whether `text` names a flavoured savoury dish, such as "Mussels in white wine".
+
+    Such a recipe often has onion or garlic that its title omits. Text that negates an ingredient
+    describes a particular plate, so it is taken as complete.
+    """
+    mentions = find_mentions(text)
+    if any(mention.is_negated for mention in mentions):
+        return False
+    foods = [mention.food for mention in mentions]
+    # "Chilli" alone counts as savoury, because it is also the name of a stew.
+    is_savoury = any(food.category in SAVOURY_CATEGORIES or "spicy" in food.tags for food in foods)
+    return is_savoury and any(is_flavouring(food) for food in foods)
+
+
+def is_flavouring(food: Food) -> bool:
+    if food.category in FLAVOURING_CATEGORIES:
+        return food.name not in TABLE_SEASONINGS
+    return not FLAVOURING_NAMES.isdisjoint(list_keys(food))
+
+
+def compute_level(contents: Contents, is_incomplete: bool) -> FodmapLevel:
+    """Return the highest level of any ingredient. An incomplete reading is never "low"."""
     foods = contents.stated_foods + contents.usual_foods
     level = get_highest_level(food for food in foods if not food.is_dish)
-    return "unknown" if level == "low" and (has_unread_words or contents.groups) else level
+    if level in ("moderate", "high"):
+        return level
+    # No food carries the group, so the text names it: "sweetened with sorbitol".
+    if contents.groups:
+        return "high"
+    return "unknown" if is_incomplete else level
 
 
 def build_question(level: FodmapLevel, conflicts: Sequence[Conflict]) -> str | None:

@@ -19,6 +19,10 @@ def get_catalog() -> Response:
     """Return the food catalog. Its ETag is its `version` in double quotes."""
     document = build_catalog_document()
     response = Response(document.body, mimetype="application/json")
+    if request.accept_encodings["gzip"]:
+        response.data = document.gzipped_body
+        response.content_encoding = "gzip"
+    response.vary.add("Accept-Encoding")
     response.set_etag(document.version)
     response.cache_control.no_cache = True
     response.make_conditional(request)

@@ -2,9 +2,10 @@ from typing import Annotated, Literal
 
 from pydantic import ConfigDict, Field
 
-from lovage.schemas import ApiModel, FodmapGroup, FodmapLevel, Name, Note
+from lovage.schemas import ApiModel, FodmapGroup, FodmapLevel, Name
 
 MAX_ITEM_COUNT = 50
+MAX_DESCRIPTION_LENGTH = 1000
 
 TriggerTag = Literal["wheat", "gluten", "dairy", "caffeine", "alcohol", "spicy", "fatty", "fizzy"]
 
@@ -81,7 +82,7 @@ class FoodRating(ApiModel):
 
 class FoodItemInput(ApiModel):
     name: Name
-    description: Note | None = None
+    description: Annotated[str, Field(max_length=MAX_DESCRIPTION_LENGTH)] | None = None
 
 
 class FoodAnalysisInput(ApiModel):

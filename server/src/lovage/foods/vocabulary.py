@@ -6,6 +6,7 @@ from functools import cache
 
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
+from spellchecker import SpellChecker
 
 from lovage.content import read_yaml
 from lovage.foods.catalog import load_catalog
@@ -13,11 +14,20 @@ from lovage.foods.content_files import REFERENCE_DIRECTORY
 from lovage.foods.mentions import parse_terms
 from lovage.foods.words import inflect_phrase, tokenize
 
-MIN_CORRECTED_LENGTH = 5
-# In a shorter word, one substituted letter usually makes another real word: "paste", "pasta".
-MIN_SUBSTITUTION_LENGTH = 6
+MIN_CORRECTED_LENGTH = 4
+MAX_CORRECTED_LENGTH = 50
+# A shorter word is corrected only for transposed or doubled letters.
+MIN_ONE_EDIT_LENGTH = 5
 MIN_TWO_EDIT_LENGTH = 9
 MIN_JOINED_WORD_LENGTH = 3
+# Fewer known words than this must cover a run-together word completely.
+MIN_PARTIAL_SPLIT_WORD_COUNT = 3
+
+
+@cache
+def load_english_words() -> SpellChecker:
+    """Return the words that are never corrected, so that "shallow" does not become "shallot"."""
+    return SpellChecker(language="en")
 
 
 @cache
@@ -60,9 +70,14 @@ def correct_spelling(text: str, protected_phrases: Sequence[str] = ()) -> str:
 
 
 def correct_word(word: str) -> str:
-    if len(word) < MIN_CORRECTED_LENGTH or word in load_food_words() or word in load_descriptors():
+    is_correctable = MIN_CORRECTED_LENGTH <= len(word) <= MAX_CORRECTED_LENGTH
+    if not is_correctable or is_known_word(word) or word in load_english_words():
         return word
     return find_nearest_word(word) or split_joined_words(word) or word
+
+
+def is_known_word(word: str) -> bool:
+    return word in load_food_words() or word in load_descriptors()
 
 
 def find_nearest_word(word: str) -> str | None:
@@ -77,20 +92,30 @@ def is_typo(word: str, candidate: str, distance: float) -> bool:
         return True
     if distance > 1:
         return len(word) >= MIN_TWO_EDIT_LENGTH
-    is_transposition = sorted(word) == sorted(candidate)
-    is_omission = len(word) < len(candidate)
-    return is_transposition or is_omission or len(word) >= MIN_SUBSTITUTION_LENGTH
+    return len(word) >= MIN_ONE_EDIT_LENGTH or sorted(word) == sorted(candidate)
 
 
 def collapse_repeats(word: str) -> str:
     return re.sub(r"(.)\1+", r"\1", word)
 
 
-def split_joined_words(word: str) -> str | None:
-    """Split a phrase, or two foods, typed without the space: "peanutbutter"."""
-    phrases = load_catalog().phrases
-    for index in range(MIN_JOINED_WORD_LENGTH, len(word) - MIN_JOINED_WORD_LENGTH + 1):
-        first, second = word[:index], word[index:]
-        if f"{first} {second}" in phrases or (first in phrases and second in phrases):
-            return f"{first} {second}"
-    return None
+def split_joined_words(text: str) -> str | None:
+    """Split words typed without spaces: "eggsalmonrice". Letters between them stay as words."""
+    # best[end] is the score and the known words of text[:end]. Squaring favours longer words.
+    best: list[tuple[int, list[str]]] = [(0, [])]
+    for end in range(1, len(text) + 1):
+        candidates = [
+            (best[start][0] + (end - start) ** 2, [*best[start][1], text[start:end]])
+            for start in range(end - MIN_JOINED_WORD_LENGTH + 1)
+            if is_known_word(text[start:end])
+        ]
+        best.append(max([best[-1], *candidates]))
+    known_words = best[-1][1]
+    if "".join(known_words) != text and len(known_words) < MIN_PARTIAL_SPLIT_WORD_COUNT:
+        return None
+    words: list[str] = []
+    remainder = text
+    for known_word in known_words:
+        unknown_word, _, remainder = remainder.partition(known_word)
+        words += [unknown_word, known_word]
+    return " ".join(word for word in [*words, remainder] if word)

@@ -6,7 +6,8 @@ import unicodedata
 CLAUSE_SEPARATORS = frozenset(",;.:!?()[]|\n")
 
 IGNORED_CHARACTERS = re.compile(r"[\u0300-\u036f'’`]")
-WITHOUT_ABBREVIATION = re.compile(r"\bw/o(?:ut)?\b")
+EXPANSIONS = {"&": "and", "w/o": "without", "gf": "gluten free", "df": "dairy free"}
+ABBREVIATION = re.compile(r"&|\b(?:w/o|gf|df)\b")
 # Fractions are excluded from letters because \w matches them.
 TOKEN = re.compile(r"[^\W\d_¼-¾⅐-⅞]+|\d+|[,;.:!?()\[\]|\n/]")
 
@@ -14,7 +15,7 @@ TOKEN = re.compile(r"[^\W\d_¼-¾⅐-⅞]+|\d+|[,;.:!?()\[\]|\n/]")
 def tokenize(text: str) -> list[str]:
     """Split `text` into lower-case words without accents, numbers and punctuation marks."""
     folded_text = IGNORED_CHARACTERS.sub("", unicodedata.normalize("NFD", text.lower()))
-    expanded_text = WITHOUT_ABBREVIATION.sub("without", folded_text).replace("&", " and ")
+    expanded_text = ABBREVIATION.sub(lambda match: f" {EXPANSIONS[match[0]]} ", folded_text)
     return TOKEN.findall(expanded_text)
 
 

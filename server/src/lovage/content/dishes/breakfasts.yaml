@@ -36,6 +36,9 @@ entries:
     serving: 1 bowl
     aliases: [chia seed pudding]
     artwork: bowl-with-spoon
+  corn fritters:
+    ingredients: [sweetcorn, fritters]
+    aliases: [sweetcorn fritters]
   crêpe:
     ingredients: [flour, milk, egg, butter]
     artwork: pancakes
@@ -80,6 +83,12 @@ entries:
     serving: 1 bowl
     aliases: [oatmeal, oat porridge]
     artwork: bowl-with-spoon
+  porridge with water:
+    ingredients: [oats, water]
+    serving: 1 bowl
+    sources: [porridge]
+    aliases: [porridge made with water, oatmeal with water, oatmeal made with water]
+    artwork: bowl-with-spoon
   scrambled eggs:
     ingredients: [egg, butter]
     aliases: [scramble]
@@ -89,6 +98,9 @@ entries:
   tofu scramble:
     ingredients: [firm tofu, onion, garlic, turmeric]
     aliases: [scrambled tofu]
+  turkish eggs:
+    ingredients: [egg, yoghurt, garlic, butter, chilli flakes]
+    aliases: [cilbir]
   waffle:
     ingredients: [flour, milk, egg, butter]
     aliases: [belgian waffle]

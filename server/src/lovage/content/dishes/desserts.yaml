@@ -55,7 +55,7 @@ entries:
     artwork: dango
   mousse:
     ingredients: [cream, egg, sugar]
-    aliases: [fool, posset]
+    aliases: [fruit fool, posset]
   panna cotta:
     ingredients: [cream, milk, sugar, gelatine]
     aliases: [pannacotta]

@@ -18,6 +18,8 @@ entries:
   cocktail sauce:
     ingredients: [ketchup, mayonnaise, horseradish, lemon]
     aliases: [marie rose, marie rose sauce]
+  crab dip:
+    ingredients: [crab, cream cheese, spring onion, garlic]
   dip:
     ingredients: [sour cream, onion, garlic]
     aliases: [onion dip, french onion dip]
@@ -34,6 +36,9 @@ entries:
   hummus:
     ingredients: [chickpeas, tahini, garlic, lemon, olive oil]
     aliases: [houmous, hommus, humous, humus, hoummus]
+  mackerel pâté:
+    ingredients: [smoked mackerel, cream cheese, lemon]
+    aliases: [smoked mackerel pâté]
   mango chutney:
     ingredients: [mango, sugar, vinegar, garlic]
   mint chutney:
@@ -68,6 +73,11 @@ entries:
   salsa verde:
     ingredients: [tomatillo, onion, garlic, chilli, coriander]
     aliases: [green sauce, tomatillo sauce, green salsa]
+  sesame dressing:
+    ingredients: [sesame seeds, soy sauce, garlic, ginger]
+    aliases: [ginger dressing, asian dressing]
+  skordalia:
+    ingredients: [potato, garlic, olive oil]
   spicy mayo:
     ingredients: [mayonnaise, sriracha]
     aliases: [chipotle mayo, sriracha mayo, chipotle sauce, spicy sauce]

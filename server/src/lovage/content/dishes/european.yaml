@@ -29,6 +29,12 @@ entries:
     ingredients: [haricot beans, sausage, duck, onion, garlic]
     sources: [stew]
     artwork: pot-of-food
+  ćevapi:
+    ingredients: [beef mince, onion, garlic, flatbread]
+    aliases: [ćevapčići]
+    artwork: oden
+  choucroute:
+    ingredients: [sauerkraut, sausage, pork, onion]
   coq au vin:
     ingredients: [chicken, red wine, onion, garlic, mushroom, bacon]
     sources: [stew]
@@ -53,6 +59,8 @@ entries:
     ingredients: [butter beans, chorizo, black pudding, onion]
     sources: [stew]
     artwork: pot-of-food
+  fideuà:
+    ingredients: [pasta, prawns, squid, sofrito]
   fondue:
     ingredients: [gruyère, white wine, garlic, bread]
     tags: [fatty]
@@ -68,6 +76,8 @@ entries:
   khachapuri:
     ingredients: [dough, cheese, egg, yoghurt]
     artwork: flatbread
+  kugel:
+    ingredients: [egg noodles, egg, cottage cheese, sour cream]
   moules marinière:
     ingredients: [mussels, white wine, shallot, garlic, cream]
     aliases: [moules frites]
@@ -110,6 +120,11 @@ entries:
     tags: [fatty]
     aliases: [wiener schnitzel, milanese, milanesa, escalope, schnitty]
     artwork: cut-of-meat
+  shashlik:
+    ingredients: [meat, onion, bell pepper, marinade]
+    sources: [kebab]
+    aliases: [shashlick]
+    artwork: oden
   sole meunière:
     ingredients: [sole, flour, butter, lemon]
     aliases: [meunière]

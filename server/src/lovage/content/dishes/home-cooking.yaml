@@ -42,11 +42,18 @@ entries:
   quiche lorraine:
     ingredients: [quiche, bacon]
     artwork: pie
+  roulade:
+    ingredients: [meat, stuffing]
+    aliases: [braciole, involtini]
+    artwork: cut-of-meat
   sausage casserole:
     ingredients: [sausage, casserole, cannellini beans]
   savoury mince:
     ingredients: [beef mince, onion, carrot, peas, gravy]
     aliases: [mince and tatties]
+  seafood boil:
+    ingredients: [prawns, sausage, sweetcorn, potato, seasoning mix]
+    aliases: [shrimp boil, crawfish boil, clambake]
   stew:
     ingredients: [onion, garlic, carrot, potato, stock]
     aliases: [ragout, braise, braised, guisado, fricassée]
@@ -58,6 +65,10 @@ entries:
     ingredients: [bell pepper, rice, beef mince, tomato sauce]
     aliases: [stuffed bell peppers]
     artwork: bell-pepper
+  tetrazzini:
+    ingredients: [spaghetti, turkey, mushroom sauce]
+    aliases: [à la king]
+    artwork: spaghetti
   traybake:
     ingredients: [potato, red onion, bell pepper, garlic, olive oil]
     aliases: [tray bake, sheet pan dinner]

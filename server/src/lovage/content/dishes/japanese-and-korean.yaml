@@ -25,6 +25,9 @@ entries:
     sources: [sushi]
     aliases: [rainbow roll]
     artwork: sushi
+  chawanmushi:
+    ingredients: [egg, dashi, shiitake mushroom]
+    artwork: custard
   chicken teriyaki:
     ingredients: [chicken, teriyaki sauce]
     aliases: [teriyaki chicken]
@@ -96,6 +99,9 @@ entries:
   okonomiyaki:
     ingredients: [flour, cabbage, egg, spring onion, tonkatsu sauce]
     artwork: pancakes
+  omurice:
+    ingredients: [rice, egg, chicken, onion, ketchup]
+    artwork: cooking
   onigiri:
     ingredients: [rice, nori, salmon]
     aliases: [rice ball, musubi]
@@ -139,6 +145,10 @@ entries:
   takoyaki:
     ingredients: [batter, octopus, spring onion, tonkatsu sauce]
     artwork: dango
+  tamagoyaki:
+    ingredients: [egg, dashi, sugar]
+    aliases: [tamago]
+    artwork: cooking
   tataki:
     ingredients: [ponzu, spring onion, garlic, ginger]
   tempura:
@@ -160,6 +170,9 @@ entries:
     sources: [soup]
     aliases: [kake udon, nabeyaki]
     artwork: steaming-bowl
+  yakiniku:
+    ingredients: [beef, soy sauce, garlic, apple]
+    artwork: cut-of-meat
   yakisoba:
     ingredients: [noodles, cabbage, onion, tonkatsu sauce]
     aliases: [yaki soba, yaki udon]

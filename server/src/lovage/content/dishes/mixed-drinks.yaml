@@ -2,6 +2,15 @@ category: drinks
 serving: 1 glass
 artwork: tropical-drink
 entries:
+  almond latte:
+    ingredients: [coffee, almond milk]
+    serving: 1 cup (300 ml)
+    aliases: [almond flat white, almond cappuccino]
+    artwork: hot-beverage
+  bellini:
+    ingredients: [sparkling wine, peach]
+    sources: [cocktail]
+    artwork: clinking-glasses
   bloody mary:
     ingredients: [vodka, tomato juice, celery, tabasco, worcestershire sauce]
     sources: [cocktail]
@@ -20,6 +29,10 @@ entries:
     artwork: hot-beverage
   cocktail:
     ingredients: [spirits, liqueur, fruit juice]
+  coconut latte:
+    ingredients: [coffee, coconut milk]
+    serving: 1 cup (300 ml)
+    artwork: hot-beverage
   cosmopolitan:
     ingredients: [vodka, liqueur, cranberry juice, lime]
     sources: [cocktail]
@@ -77,6 +90,9 @@ entries:
     serving: 1 cup (300 ml)
     aliases: [caffè latte, cafe latte, café au lait, white coffee, cafe con leche]
     artwork: hot-beverage
+  long island iced tea:
+    ingredients: [vodka, gin, rum, tequila, cola]
+    sources: [cocktail]
   mango lassi:
     ingredients: [lassi, mango]
     artwork: glass-of-milk
@@ -121,6 +137,11 @@ entries:
     ingredients: [gin, liqueur, sherry]
     sources: [cocktail]
     artwork: tumbler-glass
+  oat latte:
+    ingredients: [coffee, oat milk]
+    serving: 1 cup (300 ml)
+    aliases: [oat flat white, oat cappuccino]
+    artwork: hot-beverage
   piña colada:
     ingredients: [rum, pineapple juice, coconut cream]
     sources: [cocktail]
@@ -143,6 +164,11 @@ entries:
     ingredients: [ripe banana, berries, yoghurt, apple juice]
     aliases: [fruit smoothie]
     artwork: cup-with-straw
+  soy latte:
+    ingredients: [coffee, soy milk]
+    serving: 1 cup (300 ml)
+    aliases: [soya latte, soy flat white, soy cappuccino, soya cappuccino]
+    artwork: hot-beverage
   spritz:
     ingredients: [sparkling wine, liqueur, sparkling water]
     sources: [cocktail]

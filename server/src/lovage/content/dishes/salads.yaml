@@ -61,6 +61,9 @@ entries:
   green salad:
     ingredients: [salad leaves, cucumber, olive oil]
     sources: [salad]
+  lentil salad:
+    ingredients: [green lentils, red onion, parsley, vinaigrette]
+    sources: [salad]
   niçoise salad:
     ingredients: [tuna, egg, potato, green beans, olives, vinaigrette]
     sources: [salad]
@@ -89,11 +92,22 @@ entries:
   quinoa salad:
     ingredients: [quinoa, cucumber, tomato, red onion, lemon]
     sources: [salad]
+  russian salad:
+    ingredients: [potato, peas, carrot, gherkin, mayonnaise]
+    sources: [salad]
+    aliases: [olivier salad]
   salad:
     ingredients: [lettuce, tomato, cucumber, red onion]
     aliases: [garden salad, house salad, mixed salad, side salad, ensalada, insalata]
   seaweed salad:
     ingredients: [wakame, sesame oil, soy sauce]
+    sources: [salad]
+  shirazi salad:
+    ingredients: [cucumber, tomato, onion, lime]
+    sources: [salad]
+    aliases: [israeli salad, kachumber]
+  spinach salad:
+    ingredients: [spinach, bacon, egg, red onion, vinaigrette]
     sources: [salad]
   sunomono:
     ingredients: [cucumber, rice vinegar, sesame seeds]

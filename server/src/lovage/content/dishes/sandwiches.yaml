@@ -2,6 +2,10 @@ category: sandwiches and burgers
 serving: 1 sandwich
 artwork: sandwich
 entries:
+  bacon sandwich:
+    ingredients: [bread, bacon, butter]
+    sources: [sandwich]
+    aliases: [bacon butty, bacon roll]
   bánh mì:
     ingredients: [baguette, pork, pâté, carrot, daikon, coriander, chilli]
     sources: [sandwich]
@@ -55,6 +59,10 @@ entries:
   french dip:
     ingredients: [baguette, beef, gravy, provolone]
     sources: [sandwich]
+  halloumi burger:
+    ingredients: [bread roll, halloumi, red onion, lettuce]
+    sources: [burger]
+    artwork: hamburger
   lamb burger:
     ingredients: [bread roll, lamb, onion, garlic]
     sources: [burger]
@@ -72,6 +80,11 @@ entries:
   muffuletta:
     ingredients: [bread, salami, mortadella, provolone, tapenade]
     sources: [sandwich]
+  mushroom burger:
+    ingredients: [bread roll, portobello mushroom, onion, lettuce]
+    sources: [burger]
+    aliases: [portobello burger]
+    artwork: hamburger
   panini:
     ingredients: [ciabatta, mozzarella]
     sources: [sandwich]
@@ -90,6 +103,10 @@ entries:
   reuben:
     ingredients: [rye bread, corned beef, sauerkraut, swiss cheese, thousand island dressing]
     sources: [sandwich]
+  salmon burger:
+    ingredients: [bread roll, salmon, spring onion, breadcrumbs]
+    sources: [burger]
+    artwork: hamburger
   sandwich:
     ingredients: [bread, butter]
     aliases: [sarnie, butty, sanga, sando]

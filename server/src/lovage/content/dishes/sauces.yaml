@@ -11,6 +11,8 @@ entries:
   arrabbiata:
     ingredients: [tomato sauce, chilli]
     aliases: [arrabbiata sauce, arrabiata, fra diavolo, diavolo]
+  bagna cauda:
+    ingredients: [garlic, anchovies, olive oil, butter]
   barbecue sauce:
     ingredients: [ketchup, onion powder, garlic powder, molasses, vinegar]
     aliases: [bbq sauce, bbq, barbecue, barbeque, barbecued]
@@ -49,6 +51,9 @@ entries:
   enchilada sauce:
     ingredients: [chilli, tomato, onion, garlic]
     aliases: [ranchero sauce, ranchera sauce, ranchero, adobo sauce]
+  florentine sauce:
+    ingredients: [spinach, white sauce, garlic]
+    aliases: [florentine]
   garlic butter:
     ingredients: [garlic, butter]
     aliases: [herb butter]
@@ -77,11 +82,15 @@ entries:
   marinade:
     ingredients: [garlic, vegetable oil, lemon, herbs]
     aliases: [marinated]
+  mignonette:
+    ingredients: [shallot, wine vinegar, black pepper]
   mole:
     ingredients: [chilli, onion, garlic, dark chocolate, almonds, raisins]
     aliases: [mole sauce, mole poblano]
   mushroom sauce:
     ingredients: [mushroom, cream, onion, garlic]
+  mustard sauce:
+    ingredients: [mustard, cream, shallot]
   nuoc cham:
     ingredients: [fish sauce, lime, garlic, chilli, sugar]
     aliases: [nam jim]

@@ -9,6 +9,9 @@ entries:
   baked potato:
     ingredients: [potato, butter]
     aliases: [jacket potato]
+  braised red cabbage:
+    ingredients: [red cabbage, apple, onion, vinegar]
+    artwork: leafy-green
   cauliflower cheese:
     ingredients: [cauliflower, cheese sauce]
     artwork: broccoli
@@ -32,6 +35,13 @@ entries:
     ingredients: [egg, mayonnaise, mustard, paprika]
     aliases: [deviled eggs]
     artwork: egg
+  fried green tomatoes:
+    ingredients: [green tomato, polenta, flour, buttermilk]
+    tags: [fatty]
+    artwork: tomato
+  fried pickles:
+    ingredients: [gherkin, batter, garlic powder]
+    artwork: pickle
   fries:
     ingredients: [potato, vegetable oil, salt]
     tags: [fatty]
@@ -81,6 +91,9 @@ entries:
   onion rings:
     ingredients: [onion, batter]
     artwork: onion
+  pease pudding:
+    ingredients: [split peas, onion]
+    artwork: beans
   pilaf:
     ingredients: [rice, onion, stock, butter]
     aliases: [rice pilaf, pilau, pilau rice, pulao, plov, savoury rice, yellow rice]

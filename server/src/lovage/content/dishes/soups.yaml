@@ -19,8 +19,12 @@ entries:
     aliases: [broccoli cheddar soup, broccoli and stilton soup]
   butternut squash soup:
     ingredients: [soup, butternut squash]
+  caldo verde:
+    ingredients: [soup, potato, kale, chorizo]
   carrot and coriander soup:
     ingredients: [soup, carrot, coriander]
+  cauliflower soup:
+    ingredients: [soup, cauliflower, cream]
   chicken and sweetcorn soup:
     ingredients: [chicken stock, sweetcorn, egg, spring onion]
     sources: [soup]
@@ -32,6 +36,8 @@ entries:
     ingredients: [soup, potato, milk, cream, flour]
   clam chowder:
     ingredients: [chowder, clams, bacon]
+  cock-a-leekie:
+    ingredients: [chicken soup, leek, prunes]
   corn chowder:
     ingredients: [chowder, sweetcorn]
   cullen skink:
@@ -49,6 +55,9 @@ entries:
     ingredients: [tomato, cucumber, bell pepper, onion, garlic, bread]
     sources: [soup]
     aliases: [salmorejo]
+  goulash soup:
+    ingredients: [goulash, potato]
+    sources: [soup]
   harira:
     ingredients: [soup, lentils, chickpeas, tomato, lamb]
   hot and sour soup:
@@ -77,6 +86,8 @@ entries:
   mushroom soup:
     ingredients: [soup, mushroom, cream, flour]
     aliases: [cream of mushroom soup]
+  oxtail soup:
+    ingredients: [soup, oxtail]
   pea and ham soup:
     ingredients: [soup, split peas, ham]
     aliases: [split pea soup]

@@ -59,6 +59,8 @@ entries:
     sources: [dal]
   dhansak:
     ingredients: [curry, red lentils]
+  dhokla:
+    ingredients: [chickpea flour, yoghurt, chilli]
   dosa:
     ingredients: [rice, black lentils]
     aliases: [uttapam]
@@ -79,6 +81,11 @@ entries:
   jalfrezi:
     ingredients: [curry, green pepper]
     aliases: [jalfrezie]
+  kadhi:
+    ingredients: [yoghurt, chickpea flour, onion, chilli]
+  kathi roll:
+    ingredients: [paratha, tandoori chicken, mint chutney]
+    artwork: burrito
   keema:
     ingredients: [lamb, peas, curry]
     aliases: [qeema, kheema]
@@ -168,6 +175,8 @@ entries:
   tandoori marinade:
     ingredients: [yoghurt, garlic, ginger, chilli, garam masala]
     aliases: [tandoori, tikka]
+  thali:
+    ingredients: [dal, vegetable curry, rice, chapati, raita]
   tikka masala:
     ingredients: [curry, cream, yoghurt]
   upma:

@@ -89,7 +89,6 @@ entries:
     artwork: flatbread
   satay:
     ingredients: [meat, marinade, peanut sauce]
-    aliases: [sate]
     artwork: oden
   shaking beef:
     ingredients: [steak, garlic, red onion, soy sauce]

@@ -9,6 +9,13 @@ entries:
     sources: [beer]
     aliases: [non-alcoholic beer]
     artwork: beer-mug
+  alcopop:
+    level: moderate
+    groups: [fructose]
+    serving: 1 bottle (275 ml)
+    swaps: [wine, gin]
+    tags: [alcohol, fizzy]
+    aliases: [wine cooler]
   ale:
     level: low
     serving: 1 bottle (330 ml)
@@ -63,6 +70,17 @@ entries:
     tags: [alcohol, fizzy]
     sources: [beer]
     artwork: beer-mug
+  grappa:
+    level: low
+    tags: [alcohol]
+    sources: [spirits]
+    aliases: [pisco]
+  hard seltzer:
+    level: low
+    serving: 1 can (330 ml)
+    tags: [alcohol, fizzy]
+    aliases: [white claw]
+    artwork: cup-with-straw
   lager:
     level: low
     serving: 1 bottle (330 ml)
@@ -78,6 +96,37 @@ entries:
     aliases:
       [amaretto, triple sec, cointreau, kahlúa, limoncello, aperol, campari, schnapps,
        grand marnier, pimm's]
+  mead:
+    level: high
+    groups: [fructose]
+    serving: 1 glass (150 ml)
+    swaps: [wine, gin]
+    tags: [alcohol]
+    sources: [honey]
+    artwork: wine-glass
+  ouzo:
+    level: low
+    tags: [alcohol]
+    sources: [spirits]
+    aliases: [raki, pastis, sambuca, arak]
+  perry:
+    level: high
+    groups: [fructose, sorbitol]
+    serving: 1 bottle (500 ml)
+    swaps: [wine, gin]
+    tags: [alcohol, fizzy]
+    sources: [pear]
+    aliases: [pear cider]
+    artwork: beer-mug
+  plum wine:
+    level: high
+    groups: [fructose, sorbitol]
+    serving: 1 small glass (90 ml)
+    swaps: [wine, gin]
+    tags: [alcohol]
+    sources: [plum]
+    aliases: [umeshu]
+    artwork: wine-glass
   port:
     level: high
     groups: [fructose]
@@ -151,6 +200,13 @@ entries:
     level: low
     tags: [alcohol]
     sources: [spirits]
+  wheat beer:
+    level: low
+    serving: 1 bottle (330 ml)
+    tags: [gluten, alcohol, fizzy]
+    sources: [beer]
+    aliases: [hefeweizen]
+    artwork: beer-mug
   whisky:
     level: low
     tags: [alcohol]

@@ -2,11 +2,6 @@ category: bread
 serving: 2 slices (70 g)
 artwork: bread
 entries:
-  arepa:
-    level: low
-    serving: 1 arepa (80 g)
-    sources: [polenta]
-    artwork: flatbread
   bagel:
     level: high
     groups: [fructans]
@@ -71,15 +66,6 @@ entries:
     tags: [wheat, gluten, dairy]
     sources: [bread, egg, butter]
     aliases: [brioche bun, challah]
-  chapati:
-    level: high
-    groups: [fructans]
-    serving: 1 flatbread (80 g)
-    swaps: [corn tortilla, gluten-free bread]
-    tags: [wheat, gluten]
-    sources: [flatbread]
-    aliases: [roti, chapatti, phulka]
-    artwork: flatbread
   ciabatta:
     level: high
     groups: [fructans]
@@ -88,11 +74,6 @@ entries:
     tags: [wheat, gluten]
     sources: [bread]
     artwork: baguette-bread
-  corn tortilla:
-    level: low
-    serving: 2 tortillas (50 g)
-    aliases: [taco shell]
-    artwork: flatbread
   cornbread:
     level: moderate
     groups: [fructans]
@@ -133,32 +114,6 @@ entries:
     swaps: [spelt sourdough, gluten-free bread]
     tags: [wheat, gluten]
     sources: [bread]
-  flatbread:
-    level: high
-    groups: [fructans]
-    serving: 1 flatbread (80 g)
-    swaps: [corn tortilla, gluten-free bread]
-    tags: [wheat, gluten]
-    sources: [bread]
-    aliases: [flat bread, lavash, khobz]
-    artwork: flatbread
-  flour tortilla:
-    level: high
-    groups: [fructans]
-    serving: 1 large (65 g)
-    swaps: [corn tortilla]
-    tags: [wheat, gluten]
-    sources: [wheat]
-    aliases: [tortilla, wrap, tortilla wrap, wheat tortilla]
-    artwork: flatbread
-  focaccia:
-    level: high
-    groups: [fructans]
-    small_serving: 1 thin slice (24 g)
-    swaps: [spelt sourdough, gluten-free bread]
-    tags: [wheat, gluten]
-    sources: [bread]
-    artwork: flatbread
   fruit bread:
     level: high
     groups: [fructans]
@@ -170,25 +125,11 @@ entries:
   gluten-free bread:
     level: low
     replaces: [bread, bread roll]
-    aliases:
-      [gf bread, gluten-free toast, gf toast, gluten-free bun, gluten-free roll, wheat-free bread]
-  gluten-free pizza base:
+    aliases: [gluten-free toast, gluten-free bun, gluten-free roll, wheat-free bread]
+  millet bread:
     level: low
-    serving: 1 small base (100 g)
-    replaces: [pizza base]
-    aliases: [gluten-free crust, gluten-free pizza crust]
-    artwork: pizza
-  gluten-free wrap:
-    level: low
-    serving: 1 wrap (50 g)
-    replaces: [flour tortilla]
-    aliases: [gluten-free tortilla, gf wrap]
-    artwork: flatbread
-  injera:
-    level: low
-    serving: 1 piece, teff only (60 g)
-    sources: [teff]
-    artwork: flatbread
+    sources: [millet]
+    replaces: [bread]
   multigrain bread:
     level: high
     groups: [fructans]
@@ -197,42 +138,29 @@ entries:
     tags: [wheat, gluten]
     sources: [bread]
     aliases: [granary bread, seeded bread, multigrain, granary]
-  naan:
-    level: high
+  oat bread:
+    level: moderate
     groups: [fructans]
-    serving: 1 flatbread (80 g)
-    swaps: [corn tortilla, gluten-free bread]
-    tags: [wheat, gluten, dairy]
-    sources: [flatbread]
-    aliases: [naan bread, nan, nan bread, kulcha]
-    artwork: flatbread
-  paratha:
-    level: high
-    groups: [fructans]
-    serving: 1 flatbread (80 g)
-    swaps: [corn tortilla, gluten-free bread]
-    tags: [wheat, gluten, fatty]
-    sources: [flatbread]
-    aliases: [parantha, parotta, puri, poori, bhatura]
-    artwork: flatbread
-  pitta:
-    level: high
-    groups: [fructans]
-    serving: 1 flatbread (80 g)
-    swaps: [corn tortilla, gluten-free bread]
-    tags: [wheat, gluten]
-    sources: [flatbread]
-    aliases: [pita, pita bread, pitta bread]
-    artwork: flatbread
-  pizza base:
-    level: high
-    groups: [fructans]
-    serving: 1 small base (120 g)
+    small_serving: 1 slice (26 g)
     swaps: [spelt sourdough, gluten-free bread]
     tags: [wheat, gluten]
-    sources: [wheat]
-    aliases: [pizza dough, pizza crust, crust]
-    artwork: pizza
+    sources: [bread, oats]
+  potato bread:
+    level: high
+    groups: [fructans]
+    small_serving: 1 thin slice (24 g)
+    swaps: [spelt sourdough, gluten-free bread]
+    tags: [wheat, gluten]
+    sources: [bread, potato]
+    aliases: [potato farl, potato scone]
+  rusk:
+    level: moderate
+    groups: [fructans]
+    serving: 2 rusks (20 g)
+    swaps: [spelt sourdough, gluten-free bread]
+    tags: [wheat, gluten]
+    sources: [bread]
+    aliases: [melba toast]
   rye bread:
     level: high
     groups: [fructans, gos]
@@ -249,6 +177,15 @@ entries:
     tags: [wheat, gluten]
     sources: [bread]
     aliases: [damper]
+  soft pretzel:
+    level: high
+    groups: [fructans]
+    serving: 1 pretzel (110 g)
+    swaps: [spelt sourdough, gluten-free bread]
+    tags: [wheat, gluten]
+    sources: [bread]
+    aliases: [pretzel bun]
+    artwork: pretzel
   sourdough:
     level: moderate
     groups: [fructans]
@@ -273,6 +210,14 @@ entries:
     tags: [gluten]
     replaces: [bread]
     aliases: [spelt sourdough bread, sourdough spelt bread]
+  sprouted bread:
+    level: moderate
+    groups: [fructans]
+    small_serving: 1 slice (38 g)
+    swaps: [spelt sourdough, gluten-free bread]
+    tags: [wheat, gluten]
+    sources: [bread]
+    aliases: [ezekiel bread]
   wholemeal bread:
     level: high
     groups: [fructans]

@@ -2,6 +2,12 @@ category: cereals
 serving: 1 bowl (45 g)
 artwork: bowl-with-spoon
 entries:
+  barley flakes:
+    level: high
+    groups: [fructans, gos]
+    swaps: [oats, quinoa flakes]
+    tags: [gluten]
+    sources: [barley]
   bran flakes:
     level: high
     groups: [fructans]
@@ -16,6 +22,9 @@ entries:
     tags: [wheat, gluten]
     sources: [wheat]
     aliases: [cereal, special k, froot loops, fruit loops, lucky charms, cinnamon toast crunch]
+  buckwheat flakes:
+    level: low
+    sources: [buckwheat]
   cornflakes:
     level: moderate
     groups: [fructans]
@@ -59,6 +68,13 @@ entries:
     swaps: [oats, quinoa flakes]
     sources: [rice]
     aliases: [rice krispies, rice bubbles, rice crispies, coco pops]
+  puffed wheat:
+    level: high
+    groups: [fructans]
+    swaps: [oats, quinoa flakes]
+    tags: [wheat, gluten]
+    sources: [wheat]
+    aliases: [sugar puffs]
   quinoa flakes:
     level: low
     sources: [quinoa]
@@ -69,6 +85,12 @@ entries:
     tags: [wheat, gluten]
     sources: [wheat]
     aliases: [shreddies, mini wheats, grape nuts]
+  spelt flakes:
+    level: high
+    groups: [fructans]
+    swaps: [oats, quinoa flakes]
+    tags: [gluten]
+    sources: [spelt]
   wheat biscuits:
     level: high
     groups: [fructans]

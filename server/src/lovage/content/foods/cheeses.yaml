@@ -70,6 +70,13 @@ entries:
     tags: [dairy]
     sources: [cheese]
     aliases: [taleggio, raclette]
+  garlic and herb cheese:
+    level: high
+    groups: [fructans, lactose]
+    swaps: [cheddar, feta]
+    tags: [dairy]
+    sources: [cream cheese, garlic]
+    aliases: [boursin]
   goat's cheese:
     level: low
     tags: [dairy]
@@ -102,6 +109,16 @@ entries:
     tags: [dairy]
     sources: [cheese]
     aliases: [muenster]
+  kefalotyri:
+    level: low
+    tags: [dairy]
+    sources: [cheese]
+    aliases: [kasseri]
+  lactose-free cream cheese:
+    level: low
+    tags: [dairy]
+    sources: [cream cheese]
+    replaces: [cream cheese]
   manchego:
     level: low
     tags: [dairy]
@@ -124,6 +141,11 @@ entries:
     tags: [dairy]
     sources: [cheese]
     aliases: [mozzarella cheese, buffalo mozzarella, bocconcini, fior di latte]
+  oaxaca cheese:
+    level: low
+    tags: [dairy]
+    sources: [cheese]
+    aliases: [chihuahua cheese, asadero]
   paneer:
     level: moderate
     groups: [lactose]
@@ -147,6 +169,12 @@ entries:
     tags: [dairy, spicy]
     sources: [cheese]
     aliases: [pepperjack, pepper jack cheese]
+  pimento cheese:
+    level: moderate
+    groups: [fructans, lactose]
+    swaps: [cheddar, feta]
+    tags: [dairy]
+    sources: [cream cheese, onion]
   processed cheese:
     level: moderate
     groups: [lactose]
@@ -178,6 +206,11 @@ entries:
     tags: [dairy]
     sources: [cheese, milk]
     aliases: [queso blanco, panela]
+  reblochon:
+    level: low
+    tags: [dairy]
+    sources: [cheese]
+    aliases: [port salut]
   red leicester:
     level: low
     tags: [dairy]
@@ -192,6 +225,12 @@ entries:
     tags: [dairy]
     sources: [cheese, milk]
     aliases: [ricotta cheese]
+  string cheese:
+    level: low
+    serving: 1 stick (25 g)
+    tags: [dairy]
+    sources: [mozzarella]
+    aliases: [cheese string]
   swiss cheese:
     level: low
     tags: [dairy]

@@ -2,6 +2,17 @@ category: drinks
 serving: 1 glass (250 ml)
 artwork: cup-with-straw
 entries:
+  agua fresca:
+    level: moderate
+    groups: [fructose]
+    swaps: [water, sparkling water]
+    aliases: [aguas frescas]
+  aloe vera juice:
+    level: moderate
+    groups: [fructans]
+    swaps: [water, sparkling water]
+    aliases: [aloe vera, aloe]
+    artwork: beverage-box
   apple juice:
     level: high
     groups: [fructose, sorbitol]
@@ -9,10 +20,29 @@ entries:
     sources: [apple]
     aliases: [apple cider]
     artwork: beverage-box
+  beetroot juice:
+    level: high
+    groups: [fructans]
+    swaps: [water, sparkling water]
+    sources: [beetroot]
+    aliases: [beet juice]
+    artwork: beverage-box
   carrot juice:
     level: low
     serving: half a glass (125 ml)
     sources: [carrot]
+    artwork: beverage-box
+  celery juice:
+    level: high
+    groups: [mannitol]
+    swaps: [water, sparkling water]
+    sources: [celery]
+    artwork: beverage-box
+  cherry juice:
+    level: high
+    groups: [fructose, sorbitol]
+    swaps: [water, sparkling water]
+    sources: [cherries]
     artwork: beverage-box
   coconut water:
     level: high
@@ -57,6 +87,10 @@ entries:
     swaps: [coffee]
     tags: [caffeine, fizzy]
     aliases: [red bull, monster energy, rockstar]
+  flavoured water:
+    level: low
+    aliases: [flavored water, infused water]
+    artwork: pouring-liquid
   fruit juice:
     level: high
     groups: [fructose, sorbitol]
@@ -96,6 +130,12 @@ entries:
     small_serving: 1 small glass (180 ml)
     swaps: [water, sparkling water]
     tags: [fizzy]
+  kvass:
+    level: high
+    groups: [fructans]
+    swaps: [water, sparkling water]
+    tags: [gluten, fizzy]
+    sources: [rye]
   lemonade:
     level: moderate
     groups: [fructose]
@@ -117,12 +157,32 @@ entries:
     sources: [orange]
     aliases: [oj]
     artwork: beverage-box
+  pear juice:
+    level: high
+    groups: [fructose, sorbitol]
+    swaps: [water, sparkling water]
+    sources: [pear]
+    artwork: beverage-box
   pineapple juice:
     level: moderate
     groups: [fructans]
     swaps: [water, sparkling water]
     sources: [pineapple]
     artwork: beverage-box
+  pomegranate juice:
+    level: high
+    groups: [fructans, fructose]
+    swaps: [water, sparkling water]
+    sources: [pomegranate]
+    artwork: beverage-box
+  prebiotic soda:
+    level: high
+    groups: [fructans]
+    serving: 1 can (330 ml)
+    swaps: [water, sparkling water]
+    tags: [fizzy]
+    sources: [inulin]
+    aliases: [olipop, poppi]
   prune juice:
     level: high
     groups: [fructans, sorbitol]
@@ -151,13 +211,17 @@ entries:
     tags: [fizzy]
     aliases:
       [soda water, club soda, seltzer, fizzy water, carbonated water, perrier, pellegrino,
-       san pellegrino, la croix]
+       san pellegrino, la croix, topo chico]
   sports drink:
     level: moderate
     groups: [fructose]
     serving: 1 bottle (500 ml)
     swaps: [water, sparkling water]
     aliases: [gatorade, powerade, lucozade, vitamin water, electrolyte drink]
+  sugarcane juice:
+    level: low
+    sources: [sugar]
+    artwork: beverage-box
   tomato juice:
     level: moderate
     groups: [fructose]
@@ -169,6 +233,13 @@ entries:
     level: low
     tags: [fizzy]
     aliases: [tonic]
+  vegetable juice:
+    level: moderate
+    groups: [fructans, mannitol]
+    swaps: [water, sparkling water]
+    sources: [tomato, celery]
+    aliases: [v8]
+    artwork: beverage-box
   water:
     level: low
     aliases: [ice, tap water, mineral water, dasani, aquafina, agua]

@@ -62,10 +62,20 @@ entries:
     tags: [spicy]
     sources: [cabbage, garlic, chilli]
     aliases: [kimchee]
+  lime pickle:
+    level: moderate
+    groups: [fructans]
+    swaps: [mayonnaise, mustard, soy sauce]
+    tags: [spicy]
+    sources: [lime, chilli, garlic]
+    aliases: [achar, mango pickle]
+  liquid smoke:
+    level: low
+    serving: 1 teaspoon (5 ml)
   low-fodmap stock:
     level: low
     serving: 1 cup (250 ml)
-    replaces: [stock, chicken stock, beef stock]
+    replaces: [stock]
     aliases: [low-fodmap broth, low-fodmap chicken stock, low-fodmap vegetable stock]
   mayonnaise:
     level: low
@@ -109,6 +119,11 @@ entries:
   preserved lemon:
     level: low
     sources: [lemon]
+  redcurrant jelly:
+    level: moderate
+    groups: [fructose]
+    swaps: [cranberry sauce]
+    sources: [redcurrants]
   shrimp paste:
     level: low
     serving: 2 teaspoons (10 g)
@@ -149,6 +164,12 @@ entries:
     serving: 2 tablespoons (40 g)
     replaces: [soy sauce]
     aliases: [gluten-free soy sauce, coconut aminos, liquid aminos]
+  umeboshi:
+    level: moderate
+    groups: [sorbitol]
+    serving: 2 plums (20 g)
+    swaps: [mayonnaise, mustard, soy sauce]
+    sources: [plum]
   wasabi:
     level: low
     serving: 1 teaspoon (5 g)

@@ -49,6 +49,10 @@ entries:
     replaces: [yoghurt]
     aliases: [coconut yogurt]
     artwork: coconut
+  flax milk:
+    level: low
+    sources: [linseeds]
+    replaces: [milk]
   hazelnut milk:
     level: moderate
     groups: [gos]
@@ -69,6 +73,13 @@ entries:
     replaces: [butter]
     aliases: [marg, vegan butter, flora]
     artwork: butter
+  oat cream:
+    level: moderate
+    groups: [fructans]
+    serving: a quarter of a cup (60 ml)
+    swaps: [almond milk, rice milk]
+    sources: [oats]
+    replaces: [cream]
   oat milk:
     level: moderate
     groups: [fructans, gos]
@@ -77,6 +88,15 @@ entries:
     sources: [oats]
     replaces: [milk]
     aliases: [oatmilk, oatly]
+  oat yoghurt:
+    level: moderate
+    groups: [fructans, gos]
+    serving: 1 pot (150 g)
+    swaps: [coconut yoghurt]
+    sources: [oats]
+    replaces: [yoghurt]
+    aliases: [oat yogurt]
+    artwork: bowl-with-spoon
   pea milk:
     level: moderate
     groups: [gos]
@@ -96,6 +116,14 @@ entries:
     level: low
     serving: 1 small glass (200 ml)
     replaces: [milk]
+  soy cream:
+    level: moderate
+    groups: [gos]
+    serving: a quarter of a cup (60 ml)
+    swaps: [almond milk, rice milk]
+    sources: [soybeans]
+    replaces: [cream]
+    aliases: [soya cream]
   soy milk:
     level: high
     groups: [gos]

@@ -2,6 +2,20 @@ category: dairy
 serving: 1 glass (250 ml)
 artwork: glass-of-milk
 entries:
+  a2 milk:
+    level: high
+    groups: [lactose]
+    small_serving: 1 tablespoon (20 ml)
+    swaps: [lactose-free milk, almond milk]
+    tags: [dairy]
+    sources: [milk]
+  buffalo milk:
+    level: high
+    groups: [lactose]
+    small_serving: 1 tablespoon (20 ml)
+    swaps: [lactose-free milk, almond milk]
+    tags: [dairy]
+    sources: [milk]
   butter:
     level: low
     serving: 1 tablespoon (15 g)
@@ -109,6 +123,15 @@ entries:
     tags: [dairy]
     sources: [milk]
     aliases: [goat milk]
+  goat's yoghurt:
+    level: moderate
+    groups: [lactose]
+    serving: 1 pot (170 g)
+    swaps: [lactose-free yoghurt]
+    tags: [dairy]
+    sources: [yoghurt]
+    aliases: [goat yogurt, goat yoghurt]
+    artwork: bowl-with-spoon
   greek yoghurt:
     level: moderate
     groups: [lactose]
@@ -168,6 +191,10 @@ entries:
     sources: [ice cream]
     replaces: [ice cream]
     artwork: ice-cream
+  lactose-free kefir:
+    level: low
+    tags: [dairy]
+    sources: [kefir]
   lactose-free milk:
     level: low
     tags: [dairy]

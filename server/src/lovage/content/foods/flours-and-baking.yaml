@@ -2,6 +2,11 @@ category: baking
 serving: two thirds of a cup (100 g)
 artwork: sheaf-of-rice
 entries:
+  agar:
+    level: low
+    serving: 1 teaspoon (3 g)
+    aliases: [agar agar]
+    artwork: jar
   almond flour:
     level: moderate
     groups: [gos]
@@ -16,6 +21,12 @@ entries:
     serving: 1 teaspoon (4 g)
     aliases: [baking soda, bicarbonate of soda, bicarb, cream of tartar]
     artwork: jar
+  barley flour:
+    level: high
+    groups: [fructans, gos]
+    swaps: [gluten-free flour, rice flour]
+    tags: [gluten]
+    sources: [barley]
   batter:
     level: high
     groups: [fructans]
@@ -35,6 +46,11 @@ entries:
     small_serving: 1 teaspoon (6 g)
     swaps: [cocoa powder]
     artwork: chocolate-bar
+  chestnut flour:
+    level: high
+    groups: [fructans]
+    swaps: [gluten-free flour, rice flour]
+    sources: [chestnuts]
   chickpea flour:
     level: high
     groups: [gos]
@@ -44,7 +60,7 @@ entries:
   cocoa powder:
     level: low
     serving: 2 heaped teaspoons (8 g)
-    aliases: [cocoa, cacao, cacao powder, cacao nibs]
+    aliases: [cocoa, cocoa beans, cacao, cacao powder, cacao nibs]
     artwork: chocolate-bar
   coconut flour:
     level: high
@@ -56,6 +72,10 @@ entries:
     level: low
     serving: 1 tablespoon (10 g)
     aliases: [cornstarch, corn starch, corn flour, maize starch]
+  custard powder:
+    level: low
+    serving: 1 tablespoon (10 g)
+    artwork: custard
   dough:
     level: high
     groups: [fructans]
@@ -93,12 +113,15 @@ entries:
   gelatine:
     level: low
     serving: 1 tablespoon (10 g)
-    aliases: [gelatin, agar, agar agar, pectin]
+    aliases: [gelatin]
     artwork: jar
   gluten-free flour:
     level: low
     replaces: [flour]
-    aliases: [gf flour]
+  guar gum:
+    level: low
+    serving: 1 teaspoon (3 g)
+    artwork: jar
   icing:
     level: low
     serving: 2 tablespoons (30 g)
@@ -144,10 +167,18 @@ entries:
     sources: [wheat]
     aliases: [puff pastry, shortcrust, shortcrust pastry, pie crust]
     artwork: pie
+  pectin:
+    level: low
+    serving: 1 teaspoon (3 g)
+    artwork: jar
   potato starch:
     level: low
     sources: [potato]
     aliases: [potato flour]
+  quinoa flour:
+    level: low
+    sources: [quinoa]
+    replaces: [flour]
   rice flour:
     level: low
     sources: [rice]
@@ -187,6 +218,10 @@ entries:
   tapioca flour:
     level: low
     aliases: [tapioca starch, cassava flour, arrowroot]
+  teff flour:
+    level: low
+    sources: [teff]
+    replaces: [flour]
   vanilla:
     level: low
     serving: 1 teaspoon (5 ml)
@@ -195,7 +230,6 @@ entries:
   xanthan gum:
     level: low
     serving: 1 teaspoon (3 g)
-    aliases: [guar gum]
     artwork: jar
   yeast:
     level: low

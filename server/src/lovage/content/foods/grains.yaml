@@ -44,12 +44,21 @@ entries:
     tags: [wheat, gluten]
     sources: [wheat]
     aliases: [emmer, einkorn, kamut]
+  fonio:
+    level: low
   freekeh:
     level: high
     groups: [fructans, gos]
     swaps: [rice, quinoa, polenta]
     tags: [wheat, gluten]
     sources: [wheat]
+  grains:
+    level: moderate
+    groups: [fructans]
+    small_serving: half a cup cooked (70 g)
+    swaps: [rice, quinoa, polenta]
+    tags: [gluten]
+    aliases: [whole grains, mixed grains, ancient grains]
   hominy:
     level: low
     artwork: ear-of-corn

@@ -2,9 +2,17 @@ category: herbs and spices
 serving: 1 teaspoon (2 g)
 artwork: herb
 entries:
+  ajwain:
+    level: low
   allspice:
     level: low
-    aliases: [mixed spice, pumpkin spice]
+  amchur:
+    level: low
+    sources: [mango]
+    aliases: [amchoor, mango powder]
+  annatto:
+    level: low
+    aliases: [achiote]
   asafoetida:
     level: low
     serving: 1 pinch
@@ -32,7 +40,7 @@ entries:
     artwork: salt
   caraway:
     level: low
-    aliases: [nigella seeds, ajwain, celery seed, celery salt]
+    aliases: [caraway seeds]
   cardamom:
     level: low
   cayenne:
@@ -42,9 +50,11 @@ entries:
     sources: [chilli]
     aliases: [cayenne pepper, gochugaru, aleppo pepper]
     artwork: hot-pepper
+  celery seed:
+    level: low
+    aliases: [celery salt]
   chervil:
     level: low
-    aliases: [sorrel]
   chilli:
     level: low
     serving: 1 small (11 g)
@@ -99,6 +109,20 @@ entries:
     tags: [spicy]
   dill:
     level: low
+  dukkah:
+    level: low
+    sources: [hazelnuts, sesame seeds]
+    artwork: salt
+  epazote:
+    level: low
+  everything seasoning:
+    level: high
+    groups: [fructans]
+    serving: 2 teaspoons (6 g)
+    swaps: [cumin, paprika, asafoetida]
+    sources: [seasoning mix, sesame seeds]
+    aliases: [everything bagel seasoning]
+    artwork: salt
   fennel seeds:
     level: low
   fenugreek:
@@ -107,6 +131,10 @@ entries:
   five spice:
     level: low
     aliases: [chinese five spice]
+  furikake:
+    level: low
+    sources: [nori, sesame seeds]
+    artwork: salt
   galangal:
     level: low
     aliases: [galanga]
@@ -129,6 +157,10 @@ entries:
   herbs:
     level: low
     aliases: [mixed herbs, herbes de provence, herbed, bouquet garni]
+  italian seasoning:
+    level: low
+    serving: 1 teaspoon, with no garlic (2 g)
+    aliases: [italian herbs]
   jalapeño:
     level: low
     serving: 1 small (11 g)
@@ -141,6 +173,16 @@ entries:
     aliases: [juniper]
   lavender:
     level: low
+  lemon balm:
+    level: low
+    aliases: [lemon verbena]
+  lemon pepper:
+    level: high
+    groups: [fructans]
+    serving: 2 teaspoons (6 g)
+    swaps: [cumin, paprika, asafoetida]
+    sources: [seasoning mix]
+    artwork: salt
   lemongrass:
     level: low
     serving: 1 stalk (10 g)
@@ -157,6 +199,9 @@ entries:
     level: low
     serving: 1 handful (16 g)
     aliases: [peppermint, spearmint]
+  mixed spice:
+    level: low
+    aliases: [pumpkin spice, pumpkin pie spice]
   msg:
     level: low
     serving: 1 pinch
@@ -164,11 +209,19 @@ entries:
     artwork: salt
   mustard seeds:
     level: low
+  nettle:
+    level: low
+  nigella seeds:
+    level: low
+    aliases: [kalonji]
   nutmeg:
     level: low
     aliases: [mace]
   oregano:
     level: low
+  pandan:
+    level: low
+    serving: 1 leaf
   paprika:
     level: low
     aliases: [smoked paprika, pimentón]
@@ -192,7 +245,7 @@ entries:
     groups: [fructans]
     serving: 2 teaspoons (6 g)
     swaps: [cumin, paprika, asafoetida]
-    sources: [onion powder, garlic powder]
+    sources: [salt, onion powder, garlic powder]
     aliases:
       [taco seasoning, fajita seasoning, spice rub, dry rub, seasoned salt, chicken salt, old bay,
        rub, rubbed]
@@ -204,6 +257,8 @@ entries:
     level: low
     tags: [spicy]
     aliases: [szechuan pepper, sichuan peppercorn, togarashi]
+  sorrel:
+    level: low
   star anise:
     level: low
     aliases: [anise, aniseed]

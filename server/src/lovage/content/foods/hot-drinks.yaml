@@ -2,6 +2,16 @@ category: drinks
 serving: 1 cup (250 ml)
 artwork: hot-beverage
 entries:
+  barley tea:
+    level: moderate
+    groups: [fructans]
+    swaps: [peppermint tea, green tea]
+    tags: [gluten]
+    sources: [barley]
+    artwork: teacup-without-handle
+  buckwheat tea:
+    level: low
+    artwork: teacup-without-handle
   chai:
     level: moderate
     groups: [fructans]
@@ -26,8 +36,8 @@ entries:
     level: low
     tags: [caffeine]
     aliases:
-      [black coffee, americano, long black, filter coffee, instant coffee, cold brew, nescafe,
-       caffè]
+      [black coffee, coffee beans, americano, long black, filter coffee, instant coffee, cold brew,
+       nescafe, caffè]
   dandelion tea:
     level: moderate
     groups: [fructans]
@@ -45,7 +55,7 @@ entries:
     level: low
     sources: [tea]
     replaces: [tea]
-    aliases: [decaffeinated tea, decaff tea]
+    aliases: [decaffeinated tea, decaf green tea, decaf black tea, decaf earl grey, decaff tea]
     artwork: teapot
   espresso:
     level: low
@@ -76,6 +86,16 @@ entries:
     swaps: [peppermint tea, green tea]
     aliases: [fruit tea, herb tea, tisane, hibiscus tea, hibiscus, nettle tea]
     artwork: teacup-without-handle
+  hojicha:
+    level: low
+    tags: [caffeine]
+    sources: [green tea]
+    aliases: [genmaicha]
+    artwork: teacup-without-handle
+  lemongrass tea:
+    level: low
+    sources: [lemongrass]
+    artwork: teacup-without-handle
   liquorice tea:
     level: low
     aliases: [licorice tea]
@@ -105,17 +125,39 @@ entries:
     level: low
     aliases: [mint tea]
     artwork: teacup-without-handle
+  pu-erh tea:
+    level: low
+    tags: [caffeine]
+    sources: [tea]
+    aliases: [puerh]
+    artwork: teapot
   rooibos:
     level: low
     aliases: [rooibos tea, redbush tea, redbush, honeybush tea]
+    artwork: teacup-without-handle
+  rosehip tea:
+    level: moderate
+    groups: [fructans]
+    small_serving: 1 small cup, brewed weak (180 ml)
+    swaps: [peppermint tea, green tea]
+    sources: [herbal tea]
     artwork: teacup-without-handle
   tea:
     level: low
     tags: [caffeine]
     aliases: [black tea, english breakfast tea, earl grey, cuppa, assam, darjeeling]
     artwork: teapot
+  turmeric tea:
+    level: low
+    sources: [turmeric]
+    artwork: teacup-without-handle
   white tea:
     level: low
     tags: [caffeine]
     sources: [tea]
     artwork: teapot
+  yerba mate:
+    level: low
+    tags: [caffeine]
+    aliases: [mate tea]
+    artwork: mate

@@ -2,13 +2,6 @@ category: meat and eggs
 serving: 1 portion cooked (125 g)
 artwork: cut-of-meat
 entries:
-  bacon:
-    level: low
-    serving: 2 rashers (60 g)
-    tags: [fatty]
-    sources: [pork]
-    aliases: [rasher, lardons]
-    artwork: bacon
   beef:
     level: low
     sources: [red meat]
@@ -20,23 +13,12 @@ entries:
   bison:
     level: low
     sources: [red meat]
-  black pudding:
-    level: high
-    groups: [fructans]
-    serving: 2 slices (60 g)
-    swaps: [chicken, pork, egg]
-    tags: [gluten, fatty]
-    sources: [pork, onion, barley]
-    aliases: [blood sausage, morcilla, white pudding]
-  bratwurst:
-    level: high
-    groups: [fructans]
-    serving: 2 sausages (110 g)
-    swaps: [chicken, pork, egg]
+  bone marrow:
+    level: low
+    serving: 1 bone (30 g)
     tags: [fatty]
-    sources: [sausage]
-    aliases: [kielbasa, brat, wurst, linguiça]
-    artwork: hot-dog
+    sources: [beef]
+    artwork: meat-on-bone
   brisket:
     level: low
     tags: [fatty]
@@ -47,63 +29,30 @@ entries:
     aliases:
       [chicken breast, chicken thigh, drumstick, pollo, chook, murgh, poulet, poultry, hen, gai]
     artwork: poultry-leg
+  chicken liver:
+    level: low
+    sources: [chicken, liver]
   chicken mince:
     level: low
     sources: [chicken]
     aliases: [ground chicken, minced chicken]
     artwork: poultry-leg
-  chicken sausage:
-    level: high
-    groups: [fructans]
-    serving: 2 sausages (110 g)
-    swaps: [chicken, pork, egg]
-    sources: [chicken, onion, garlic]
-    artwork: hot-dog
-  chorizo:
-    level: high
-    groups: [fructans]
-    serving: 60 g
-    swaps: [chicken, pork, egg]
-    tags: [spicy, fatty]
-    sources: [pork, garlic]
-    aliases: [andouille, nduja]
-    artwork: hot-dog
-  corned beef:
-    level: low
-    sources: [beef]
-    aliases: [salt beef, bresaola]
-  deli meat:
-    level: moderate
-    groups: [fructans]
-    serving: 3 slices (60 g)
-    swaps: [ham]
-    sources: [meat, garlic]
-    aliases: [cold cuts, lunch meat, cured meat, charcuterie, processed meat]
   duck:
     level: low
     tags: [fatty]
     sources: [meat]
     aliases: [canard]
     artwork: poultry-leg
+  duck egg:
+    level: low
+    serving: 1 egg (70 g)
+    sources: [egg]
+    artwork: egg
   egg:
     level: low
     serving: 2 eggs (110 g)
     aliases: [egg white, egg yolk, yolk, huevo]
     artwork: egg
-  frankfurter:
-    level: high
-    groups: [fructans]
-    serving: 2 sausages (110 g)
-    swaps: [chicken, pork, egg]
-    tags: [fatty]
-    sources: [sausage]
-    aliases: [wiener, saveloy, frank]
-    artwork: hot-dog
-  gammon:
-    level: low
-    serving: 1 steak (125 g)
-    sources: [ham]
-    aliases: [ham hock, gammon steak, ham steak]
   goat:
     level: low
     sources: [red meat]
@@ -113,18 +62,6 @@ entries:
     tags: [fatty]
     sources: [meat]
     artwork: poultry-leg
-  ham:
-    level: low
-    serving: 2 slices (50 g)
-    sources: [pork]
-    aliases: [black forest ham, jamón, canadian bacon]
-  jerky:
-    level: moderate
-    groups: [fructans]
-    serving: 1 small bag (30 g)
-    swaps: [chicken, pork, egg]
-    sources: [beef, garlic]
-    aliases: [beef jerky, biltong]
   kangaroo:
     level: low
     sources: [red meat]
@@ -139,49 +76,17 @@ entries:
   meat:
     level: low
     aliases: [carne]
-  merguez:
-    level: high
-    groups: [fructans]
-    serving: 2 sausages (100 g)
-    swaps: [chicken, pork, egg]
-    tags: [spicy, fatty]
-    sources: [lamb, garlic]
-    artwork: hot-dog
-  mortadella:
-    level: moderate
-    groups: [fructans]
-    serving: 2 slices (50 g)
-    swaps: [ham]
-    tags: [fatty]
-    sources: [pork, garlic]
-    aliases: [bologna, polony, luncheon meat, spam]
   offal:
     level: low
     sources: [meat]
-    aliases: [kidney, tripe, tongue, lengua, sweetbreads, gizzard, tendon, giblets]
+    aliases: [kidney, tripe, beef tongue, ox tongue, lengua, sweetbreads, gizzard, tendon, giblets]
+  ostrich:
+    level: low
+    sources: [meat]
+    aliases: [emu]
   oxtail:
     level: low
     sources: [beef]
-  pancetta:
-    level: low
-    serving: 2 rashers (60 g)
-    tags: [fatty]
-    sources: [bacon]
-    aliases: [guanciale]
-    artwork: bacon
-  pastrami:
-    level: moderate
-    groups: [fructans]
-    serving: 3 slices (60 g)
-    swaps: [chicken, pork, egg]
-    sources: [beef, garlic]
-  pepperoni:
-    level: moderate
-    groups: [fructans]
-    serving: 12 slices (30 g)
-    swaps: [ham, bacon]
-    tags: [spicy, fatty]
-    sources: [pork, garlic]
   pheasant:
     level: low
     sources: [meat]
@@ -190,61 +95,38 @@ entries:
   pork:
     level: low
     sources: [red meat]
-    aliases: [pork chop, pork loin, pork mince, ground pork, pork steak, puerco]
+    aliases: [pork chop, pork tenderloin, pork loin, pork mince, ground pork, pork steak, puerco]
   pork belly:
     level: low
     tags: [fatty]
     sources: [pork]
     aliases: [chashu]
-  prosciutto:
-    level: low
-    serving: 2 slices (50 g)
-    sources: [ham]
-    aliases: [parma ham, serrano ham, speck]
   quail:
     level: low
     sources: [meat]
     artwork: poultry-leg
+  quail egg:
+    level: low
+    serving: 6 eggs (55 g)
+    sources: [egg]
+    artwork: egg
   rabbit:
     level: low
     sources: [meat]
   red meat:
     level: low
     sources: [meat]
-  salami:
-    level: moderate
-    groups: [fructans]
-    serving: 6 slices (40 g)
-    swaps: [ham, prosciutto]
-    tags: [fatty]
-    sources: [pork, garlic]
-    aliases: [soppressata, genoa salami, capicola, coppa, saucisson, salame]
-  sausage:
-    level: high
-    groups: [fructans]
-    serving: 2 sausages (110 g)
-    swaps: [chicken, pork, egg]
-    tags: [fatty]
-    sources: [pork, onion, garlic]
-    aliases: [banger, snag, chipolata, pork sausage, italian sausage, salsiccia]
-    artwork: hot-dog
   steak:
     level: low
     sources: [beef]
     aliases:
-      [sirloin, ribeye, rib eye, filet mignon, t-bone, rump steak, porterhouse, flank steak,
-       skirt steak, bistec, new york strip]
+      [sirloin, sirloin steak, ribeye, rib eye, filet mignon, t-bone, rump steak, porterhouse,
+       flank steak, skirt steak, bistec, new york strip]
   turkey:
     level: low
     sources: [meat]
     aliases: [turkey mince, ground turkey]
     artwork: poultry-leg
-  turkey bacon:
-    level: low
-    serving: 2 rashers (50 g)
-    sources: [turkey]
-    replaces: [bacon]
-    artwork: bacon
   veal:
     level: low
     sources: [beef]
@@ -253,3 +135,7 @@ entries:
     level: low
     sources: [red meat]
     aliases: [elk]
+  wild boar:
+    level: low
+    sources: [red meat]
+    aliases: [boar]

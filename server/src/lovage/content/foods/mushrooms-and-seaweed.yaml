@@ -7,12 +7,22 @@ entries:
     sources: [mushroom]
     aliases: [tinned mushroom]
     artwork: canned-food
+  dulse:
+    level: low
+    serving: 2 teaspoons, dried (10 g)
+    artwork: leafy-green
   enoki mushroom:
     level: high
     groups: [mannitol]
     swaps: [oyster mushroom]
     sources: [mushroom]
     aliases: [enoki]
+  king oyster mushroom:
+    level: moderate
+    groups: [mannitol]
+    swaps: [oyster mushroom]
+    sources: [mushroom]
+    aliases: [king trumpet mushroom]
   kombu:
     level: low
     serving: 1 strip (3 g)
@@ -46,6 +56,12 @@ entries:
     swaps: [oyster mushroom]
     sources: [mushroom]
     aliases: [shiitake, shitake]
+  straw mushroom:
+    level: high
+    groups: [mannitol]
+    swaps: [oyster mushroom]
+    sources: [mushroom]
+    aliases: [shimeji]
   truffle:
     level: low
     serving: a few shavings (2 g)
@@ -63,3 +79,9 @@ entries:
     swaps: [oyster mushroom]
     sources: [mushroom]
     aliases: [chanterelle, morel, maitake]
+  wood ear mushroom:
+    level: moderate
+    groups: [mannitol]
+    swaps: [oyster mushroom]
+    sources: [mushroom]
+    aliases: [wood ear, black fungus]

@@ -6,7 +6,7 @@ entries:
     level: moderate
     groups: [gos]
     serving: 2 tablespoons (32 g)
-    small_serving: 1 tablespoon (20 g)
+    small_serving: 1 tablespoon (16 g)
     swaps: [peanut butter]
     sources: [almonds]
     artwork: jar
@@ -21,6 +21,9 @@ entries:
     level: low
     sources: [nuts]
     aliases: [brazils]
+  candlenuts:
+    level: low
+    sources: [nuts]
   cashew butter:
     level: high
     groups: [fructans, gos]
@@ -42,6 +45,7 @@ entries:
   chia seeds:
     level: low
     serving: 2 tablespoons (24 g)
+    sources: [seeds]
     aliases: [chia]
     artwork: seedling
   coconut:
@@ -65,11 +69,13 @@ entries:
   hemp seeds:
     level: low
     serving: 2 tablespoons (20 g)
+    sources: [seeds]
     aliases: [hemp hearts, hemp]
     artwork: seedling
   linseeds:
     level: low
     serving: 1 tablespoon (15 g)
+    sources: [seeds]
     aliases: [flaxseeds, flax seeds, flax]
     artwork: seedling
   macadamias:
@@ -93,7 +99,7 @@ entries:
     level: low
     serving: 2 tablespoons (32 g)
     sources: [peanuts]
-    aliases: [pb]
+    aliases: [pb, creamy peanut butter]
     artwork: peanuts
   peanuts:
     level: low
@@ -118,11 +124,13 @@ entries:
   poppy seeds:
     level: low
     serving: 2 tablespoons (24 g)
+    sources: [seeds]
     aliases: [poppyseeds]
     artwork: seedling
   pumpkin seeds:
     level: low
     serving: 2 tablespoons (23 g)
+    sources: [seeds]
     aliases: [pepitas]
     artwork: seedling
   seeds:
@@ -133,6 +141,7 @@ entries:
   sesame seeds:
     level: low
     serving: 1 tablespoon (11 g)
+    sources: [seeds]
     aliases: [sesame]
     artwork: seedling
   sunflower seed butter:
@@ -144,6 +153,7 @@ entries:
   sunflower seeds:
     level: low
     serving: 1 tablespoon (10 g)
+    sources: [seeds]
     aliases: [sunflower]
     artwork: sunflower
   tahini:
@@ -157,3 +167,9 @@ entries:
   walnuts:
     level: low
     sources: [nuts]
+  watermelon seeds:
+    level: low
+    serving: 2 tablespoons (20 g)
+    sources: [seeds]
+    aliases: [melon seeds]
+    artwork: seedling

@@ -9,6 +9,10 @@ entries:
     level: low
     serving: 1 tablespoon (21 g)
     aliases: [balsamic, balsamic glaze]
+  black vinegar:
+    level: low
+    tags: [gluten]
+    sources: [vinegar]
   chilli oil:
     level: low
     tags: [spicy]
@@ -19,16 +23,29 @@ entries:
     level: low
     sources: [vinegar]
     aliases: [apple cider vinegar, acv]
+  cocoa butter:
+    level: low
+    aliases: [cacao butter]
+    artwork: butter
   coconut oil:
     level: low
     artwork: coconut
+  fish oil:
+    level: low
+    serving: 1 teaspoon (5 ml)
+    aliases: [cod liver oil]
+  flaxseed oil:
+    level: low
+    aliases: [linseed oil, flax oil]
   frying oil:
     level: low
     tags: [fatty]
     aliases: [deep-fried, deep fry]
   garlic-infused oil:
     level: low
-    aliases: [garlic-infused olive oil, garlic oil, garlic olive oil]
+    aliases: [garlic-infused olive oil, garlic oil, garlic-flavoured oil, garlic-flavored oil]
+  hemp oil:
+    level: low
   lard:
     level: low
     tags: [fatty]
@@ -38,6 +55,8 @@ entries:
     level: low
     tags: [gluten]
     sources: [vinegar]
+  mct oil:
+    level: low
   olive oil:
     level: low
     aliases: [extra virgin olive oil, evoo]

@@ -47,6 +47,7 @@ entries:
     swaps: [leek leaves, chives]
   leek leaves:
     level: low
+    serving: 1 cup (75 g)
     aliases: [leek greens, leek tops, green leek leaves]
     artwork: leafy-green
   onion:
@@ -63,6 +64,13 @@ entries:
     swaps: [spring onion greens, chives]
     sources: [onion]
     aliases: [onion salt, onion granules, dried onion]
+  pearl onion:
+    level: high
+    groups: [fructans]
+    serving: 6 onions (75 g)
+    swaps: [spring onion greens, chives]
+    sources: [onion]
+    aliases: [baby onion, cipollini]
   pickled onion:
     level: moderate
     groups: [fructans]

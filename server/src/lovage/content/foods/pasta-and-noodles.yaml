@@ -10,6 +10,10 @@ entries:
     tags: [wheat, gluten]
     sources: [pasta]
     aliases: [angel hair, capellini]
+  brown rice pasta:
+    level: low
+    sources: [brown rice]
+    replaces: [pasta, spaghetti]
   bucatini:
     level: high
     groups: [fructans]
@@ -66,7 +70,7 @@ entries:
   gluten-free pasta:
     level: low
     replaces: [pasta, spaghetti]
-    aliases: [gf pasta, gluten-free spaghetti, gluten-free penne, rice pasta, corn pasta]
+    aliases: [gluten-free spaghetti, gluten-free penne, rice pasta, corn pasta]
   gnocchi:
     level: high
     groups: [fructans]
@@ -198,6 +202,14 @@ entries:
     tags: [wheat, gluten]
     sources: [wheat, egg]
     aliases: [spaetzle]
+  spelt pasta:
+    level: moderate
+    groups: [fructans]
+    small_serving: half a cup cooked (74 g)
+    swaps: [gluten-free pasta, rice noodles]
+    tags: [gluten]
+    sources: [spelt]
+    replaces: [pasta, spaghetti]
   tagliatelle:
     level: high
     groups: [fructans]

@@ -8,11 +8,18 @@ entries:
     swaps: [firm tofu, canned lentils, edamame]
     sources: [beans]
     aliases: [azuki beans, aduki beans, red bean paste]
+  aquafaba:
+    level: high
+    groups: [gos]
+    serving: a quarter of a cup (60 ml)
+    swaps: [egg]
+    sources: [chickpeas]
   beans:
     level: high
     groups: [fructans, gos]
     swaps: [firm tofu, canned lentils, edamame]
-    aliases: [mixed beans, frijoles, legumes, pulses]
+    sources: [pulses]
+    aliases: [mixed beans, frijoles]
   black beans:
     level: high
     groups: [fructans, gos]
@@ -79,6 +86,7 @@ entries:
     serving: half a can (120 g)
     small_serving: a quarter of a cup, canned and rinsed (42 g)
     swaps: [firm tofu, canned lentils, edamame]
+    sources: [pulses]
     aliases: [garbanzo beans, garbanzos, chick peas, chana, channa, ceci]
   edamame:
     level: low
@@ -92,6 +100,11 @@ entries:
     sources: [soybeans]
     aliases: [tofu, bean curd, beancurd]
     artwork: oden
+  flageolet beans:
+    level: high
+    groups: [fructans, gos]
+    swaps: [firm tofu, canned lentils, edamame]
+    sources: [beans]
   green lentils:
     level: high
     groups: [gos]
@@ -116,6 +129,12 @@ entries:
     groups: [gos]
     small_serving: 2 tablespoons (23 g)
     swaps: [firm tofu, canned lentils, edamame]
+    sources: [pulses]
+  lupini beans:
+    level: high
+    groups: [fructans, gos]
+    swaps: [firm tofu, canned lentils, edamame]
+    sources: [beans]
   mung beans:
     level: moderate
     groups: [gos]
@@ -141,6 +160,19 @@ entries:
     swaps: [firm tofu, canned lentils, edamame]
     sources: [beans]
     aliases: [pintos]
+  plant-based meat:
+    level: moderate
+    groups: [fructans, gos]
+    serving: 100 g
+    swaps: [firm tofu, canned lentils, edamame]
+    sources: [soybeans, onion powder]
+    replaces: [beef mince, chicken]
+    aliases: [beyond meat, impossible meat, meat substitute, fake meat, vegan chicken]
+  pulses:
+    level: high
+    groups: [gos]
+    swaps: [firm tofu, canned lentils, edamame]
+    aliases: [legumes]
   red lentils:
     level: high
     groups: [gos]
@@ -148,6 +180,13 @@ entries:
     swaps: [firm tofu, canned lentils, edamame]
     sources: [lentils]
     aliases: [masoor]
+  roasted chickpeas:
+    level: high
+    groups: [gos]
+    serving: 1 small bag (40 g)
+    small_serving: 1 tablespoon (10 g)
+    swaps: [firm tofu, canned lentils, edamame]
+    sources: [chickpeas]
   seitan:
     level: moderate
     groups: [fructans]
@@ -181,11 +220,19 @@ entries:
     level: high
     groups: [fructans, gos]
     swaps: [firm tofu, canned lentils, edamame]
+    sources: [pulses]
     aliases: [yellow split peas, pigeon peas, toor dal]
   tempeh:
     level: low
     serving: 1 slice (100 g)
     sources: [soybeans]
+  tofu skin:
+    level: moderate
+    groups: [gos]
+    serving: 30 g
+    swaps: [firm tofu, canned lentils, edamame]
+    sources: [soybeans]
+    aliases: [yuba]
   vegetarian sausage:
     level: high
     groups: [fructans, gos]

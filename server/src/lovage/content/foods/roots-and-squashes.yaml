@@ -83,6 +83,11 @@ entries:
   pumpkin:
     level: low
     aliases: [kent pumpkin, japanese pumpkin, kabocha, kabocha squash]
+  purple yam:
+    level: low
+    sources: [yam]
+    aliases: [ube]
+    artwork: roasted-sweet-potato
   radish:
     level: low
     serving: 4 radishes (75 g)

@@ -2,6 +2,11 @@ category: fish and seafood
 serving: 1 portion cooked (125 g)
 artwork: fork-and-knife-with-plate
 entries:
+  abalone:
+    level: low
+    sources: [shellfish]
+    aliases: [paua]
+    artwork: fried-shrimp
   anchovies:
     level: low
     serving: 5 fillets (20 g)
@@ -11,11 +16,19 @@ entries:
     level: low
     sources: [fish]
     aliases: [flathead]
+  canned salmon:
+    level: low
+    sources: [salmon]
+    aliases: [tinned salmon]
+    artwork: canned-food
   canned tuna:
     level: low
     sources: [tuna]
     aliases: [tinned tuna]
     artwork: canned-food
+  carp:
+    level: low
+    sources: [fish]
   catfish:
     level: low
     sources: [fish]
@@ -77,6 +90,10 @@ entries:
     level: low
     sources: [fish]
     aliases: [kipper, rollmop]
+  john dory:
+    level: low
+    sources: [fish]
+    aliases: [dory]
   lobster:
     level: low
     sources: [shellfish]
@@ -86,6 +103,9 @@ entries:
     sources: [fish]
     aliases: [saba]
   monkfish:
+    level: low
+    sources: [fish]
+  mullet:
     level: low
     sources: [fish]
   mussels:
@@ -102,6 +122,13 @@ entries:
     level: low
     sources: [shellfish]
     artwork: fried-shrimp
+  perch:
+    level: low
+    sources: [fish]
+    aliases: [walleye, zander]
+  pike:
+    level: low
+    sources: [fish]
   plaice:
     level: low
     sources: [fish]
@@ -110,15 +137,23 @@ entries:
     level: low
     sources: [fish]
     aliases: [coley, whiting, hoki]
+  pomfret:
+    level: low
+    sources: [fish]
+    aliases: [pompano]
   prawns:
     level: low
     sources: [shellfish]
     aliases: [shrimp, king prawns, camarones, gambas, ebi, camaron]
     artwork: fried-shrimp
+  sablefish:
+    level: low
+    sources: [fish]
+    aliases: [black cod]
   salmon:
     level: low
     sources: [fish]
-    aliases: [salmon steak]
+    aliases: [salmon steak, salmon fillet]
     artwork: sushi
   sardines:
     level: low
@@ -137,6 +172,11 @@ entries:
     level: low
     sources: [fish]
     aliases: [bream, dorade]
+  sea urchin:
+    level: low
+    serving: 30 g
+    sources: [seafood]
+    artwork: sushi
   seafood:
     level: low
     aliases: [mariscos, frutti di mare]
@@ -145,6 +185,16 @@ entries:
     level: low
     sources: [seafood]
     artwork: fried-shrimp
+  skate:
+    level: low
+    sources: [fish]
+    aliases: [skate wing]
+  smoked haddock:
+    level: low
+    sources: [haddock]
+  smoked mackerel:
+    level: low
+    sources: [mackerel]
   smoked salmon:
     level: low
     serving: 3 slices (60 g)
@@ -180,6 +230,11 @@ entries:
     sources: [fish]
     aliases: [ahi, albacore, tuna steak, tuna fish, maguro]
     artwork: sushi
+  whelks:
+    level: low
+    sources: [shellfish]
+    aliases: [conch, winkles]
+    artwork: fried-shrimp
   yellowtail:
     level: low
     sources: [fish]

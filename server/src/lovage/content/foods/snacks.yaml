@@ -2,24 +2,6 @@ category: snacks and biscuits
 serving: 1 portion (40 g)
 artwork: cookie
 entries:
-  biscotti:
-    level: moderate
-    groups: [fructans]
-    serving: 2 biscuits (30 g)
-    small_serving: 1 biscuit (15 g)
-    swaps: [rice cakes, popcorn]
-    tags: [wheat, gluten]
-    sources: [biscuit, almonds]
-    aliases: [cantucci, amaretti]
-  biscuit:
-    level: moderate
-    groups: [fructans]
-    serving: 2 biscuits (30 g)
-    small_serving: 1 biscuit (15 g)
-    swaps: [rice cakes, popcorn]
-    tags: [wheat, gluten]
-    sources: [wheat]
-    aliases: [cookie, bikkie, biccy]
   bombay mix:
     level: high
     groups: [gos]
@@ -28,38 +10,22 @@ entries:
     sources: [chickpea flour, lentils]
     aliases: [sev, bhujia, namkeen]
     artwork: peanuts
-  cereal bar:
+  cheese straws:
     level: high
-    groups: [fructans, fructose]
-    serving: 1 bar (35 g)
-    swaps: [rice cakes, popcorn]
-    sources: [oats]
-    aliases:
-      [granola bar, muesli bar, oat bar, breakfast bar, snack bar, nut bar, kind bar, nature valley,
-       belvita]
-  chocolate biscuit:
-    level: moderate
     groups: [fructans]
-    serving: 2 biscuits (30 g)
-    small_serving: 1 biscuit (15 g)
     swaps: [rice cakes, popcorn]
-    tags: [wheat, gluten, dairy]
-    sources: [biscuit, chocolate]
-    aliases: [tim tam, bourbon biscuit, jaffa cake, chocolate digestive]
-  chocolate chip cookie:
-    level: moderate
-    groups: [fructans]
-    serving: 2 biscuits (30 g)
-    small_serving: 1 biscuit (15 g)
-    swaps: [rice cakes, popcorn]
-    tags: [wheat, gluten, dairy]
-    sources: [biscuit, chocolate, butter]
-    aliases: [choc chip cookie]
+    tags: [wheat, gluten, dairy, fatty]
+    sources: [pastry, cheese]
+    aliases: [cheese twists]
+    artwork: baguette-bread
   corn cakes:
     level: low
     serving: 1 cake (12 g)
     aliases: [corn thins]
     artwork: rice-cracker
+  corn nuts:
+    level: low
+    artwork: ear-of-corn
   crackers:
     level: moderate
     groups: [fructans]
@@ -72,15 +38,6 @@ entries:
       [saltines, cream crackers, water biscuits, ritz, matzo, triscuits, wheat thins, cheez-its,
        goldfish]
     artwork: rice-cracker
-  cream-filled biscuit:
-    level: moderate
-    groups: [fructans]
-    serving: 2 biscuits (30 g)
-    small_serving: 1 biscuit (15 g)
-    swaps: [rice cakes, popcorn]
-    tags: [wheat, gluten]
-    sources: [biscuit]
-    aliases: [oreo, custard cream, sandwich cookie]
   crisps:
     level: low
     serving: 1 small bag (30 g)
@@ -88,22 +45,6 @@ entries:
     sources: [potato]
     aliases: [potato chips, potato crisps, kettle chips, lay's, pringles, hula hoops]
     artwork: potato
-  date bar:
-    level: high
-    groups: [fructans, gos]
-    serving: 1 bar (35 g)
-    swaps: [rice cakes, popcorn]
-    sources: [dates, cashews]
-    aliases: [energy ball, bliss ball, protein ball, larabar, nakd bar, fruit bar]
-  digestive biscuit:
-    level: moderate
-    groups: [fructans]
-    serving: 2 biscuits (30 g)
-    small_serving: 1 biscuit (15 g)
-    swaps: [rice cakes, popcorn]
-    tags: [wheat, gluten]
-    sources: [biscuit]
-    aliases: [digestive, graham cracker, graham, rich tea, rich tea biscuit, hobnob]
   flavoured crisps:
     level: moderate
     groups: [fructans]
@@ -115,15 +56,23 @@ entries:
       [cheese and onion crisps, doritos, cheetos, cheese puffs, wotsits, quavers, sun chips,
        sunchips]
     artwork: potato
-  ginger biscuit:
-    level: moderate
-    groups: [fructans]
-    serving: 2 biscuits (30 g)
-    small_serving: 1 biscuit (15 g)
-    swaps: [rice cakes, popcorn]
-    tags: [wheat, gluten]
-    sources: [biscuit, ginger]
-    aliases: [gingernut, ginger nut, gingersnap, gingerbread, biscoff, speculoos]
+  gluten-free crackers:
+    level: low
+    artwork: rice-cracker
+  kale chips:
+    level: low
+    serving: 1 small bag (20 g)
+    sources: [kale]
+    aliases: [kale crisps]
+    artwork: leafy-green
+  lentil crisps:
+    level: high
+    groups: [gos]
+    serving: 1 small bag (30 g)
+    swaps: [crisps]
+    sources: [lentils]
+    aliases: [lentil chips]
+    artwork: beans
   oatcakes:
     level: low
     serving: 4 oatcakes (36 g)
@@ -169,12 +118,6 @@ entries:
     tags: [wheat, gluten]
     sources: [wheat]
     artwork: pretzel
-  protein bar:
-    level: high
-    groups: [fructans, sorbitol]
-    serving: 1 bar (60 g)
-    swaps: [rice cakes, popcorn]
-    aliases: [energy bar, clif bar, quest bar, fibre bar, fiber bar]
   rice cakes:
     level: low
     serving: 2 cakes (20 g)
@@ -193,23 +136,6 @@ entries:
     sources: [rye]
     aliases: [ryvita, crispbread]
     artwork: rice-cracker
-  shortbread:
-    level: moderate
-    groups: [fructans]
-    serving: 2 biscuits (30 g)
-    small_serving: 1 biscuit (15 g)
-    swaps: [rice cakes, popcorn]
-    tags: [wheat, gluten, dairy]
-    sources: [biscuit, butter]
-  sponge fingers:
-    level: moderate
-    groups: [fructans]
-    serving: 2 biscuits (30 g)
-    small_serving: 1 biscuit (15 g)
-    swaps: [rice cakes, popcorn]
-    tags: [wheat, gluten]
-    sources: [biscuit, egg]
-    aliases: [ladyfingers, savoiardi, lady fingers]
   tortilla chips:
     level: low
     serving: 1 small bag (50 g)
@@ -222,12 +148,17 @@ entries:
     sources: [nuts, dried fruit]
     aliases: [fruit and nut mix, scroggin]
     artwork: peanuts
-  wafer:
+  vegetable crisps:
     level: moderate
-    groups: [fructans]
-    serving: 2 biscuits (30 g)
-    small_serving: 1 biscuit (15 g)
+    groups: [fructans, mannitol]
+    serving: 1 small bag (40 g)
+    swaps: [crisps]
+    tags: [fatty]
+    aliases: [veggie chips, vegetable chips, veggie straws]
+    artwork: root-vegetable
+  wasabi peas:
+    level: high
+    groups: [fructans, gos]
     swaps: [rice cakes, popcorn]
-    tags: [wheat, gluten]
-    sources: [biscuit]
-    aliases: [waffle cone, ice cream wafer, cone, fortune cookie]
+    sources: [peas]
+    artwork: pea-pod

@@ -8,12 +8,29 @@ entries:
     small_serving: 1 teaspoon (5 g)
     swaps: [maple syrup, sugar]
     aliases: [agave, agave nectar]
+  apple syrup:
+    level: high
+    groups: [fructose, sorbitol]
+    swaps: [maple syrup, sugar]
+    sources: [apple]
+    aliases: [fruit juice concentrate]
   apricot jam:
     level: high
     groups: [sorbitol]
     serving: 2 tablespoons (40 g)
     swaps: [strawberry jam, marmalade]
     sources: [apricot, jam]
+    artwork: jar
+  blackberry jam:
+    level: high
+    groups: [sorbitol]
+    serving: 2 tablespoons (40 g)
+    swaps: [strawberry jam, marmalade]
+    sources: [blackberries, jam]
+    artwork: jar
+  blueberry jam:
+    level: low
+    sources: [blueberries, jam]
     artwork: jar
   brown sugar:
     level: low
@@ -30,6 +47,13 @@ entries:
     sources: [milk, sugar]
     aliases: [caramel sauce, butterscotch, toffee sauce]
     artwork: candy
+  cherry jam:
+    level: high
+    groups: [fructose, sorbitol]
+    serving: 2 tablespoons (40 g)
+    swaps: [strawberry jam, marmalade]
+    sources: [cherries, jam]
+    artwork: jar
   chocolate sauce:
     level: moderate
     groups: [lactose]
@@ -49,6 +73,12 @@ entries:
     sources: [chocolate, hazelnuts, milk]
     aliases: [nutella, hazelnut spread]
     artwork: jar
+  coconut nectar:
+    level: moderate
+    groups: [fructans]
+    small_serving: 1 teaspoon (5 g)
+    swaps: [maple syrup, sugar]
+    aliases: [coconut syrup]
   coconut sugar:
     level: moderate
     groups: [fructans]
@@ -69,6 +99,17 @@ entries:
     sources: [milk]
     aliases: [cajeta]
     artwork: jar
+  erythritol:
+    level: low
+    serving: 1 teaspoon (4 g)
+    artwork: spoon
+  fig jam:
+    level: high
+    groups: [fructose]
+    serving: 2 tablespoons (40 g)
+    swaps: [strawberry jam, marmalade]
+    sources: [fig, jam]
+    artwork: jar
   glucose syrup:
     level: low
     aliases: [glucose, dextrose, corn syrup, simple syrup, sugar syrup]
@@ -76,6 +117,17 @@ entries:
     level: moderate
     groups: [fructans]
     small_serving: 1 teaspoon (7 g)
+    swaps: [maple syrup, sugar]
+  grape jelly:
+    level: high
+    groups: [fructose]
+    serving: 2 tablespoons (40 g)
+    swaps: [strawberry jam, marmalade]
+    sources: [grapes, jam]
+    artwork: jar
+  grenadine:
+    level: moderate
+    groups: [fructose]
     swaps: [maple syrup, sugar]
   high-fructose corn syrup:
     level: high
@@ -158,3 +210,8 @@ entries:
     small_serving: 1 teaspoon (7 g)
     swaps: [maple syrup, sugar]
     aliases: [pancake syrup, flavoured syrup]
+  yacon syrup:
+    level: high
+    groups: [fructans]
+    swaps: [maple syrup, sugar]
+    aliases: [yacon]

@@ -2,6 +2,16 @@ category: supplements
 serving: 1 scoop (30 g)
 artwork: spoon
 entries:
+  acacia fibre:
+    level: low
+    serving: 1 teaspoon (5 g)
+    aliases: [acacia fiber, gum arabic]
+  casein:
+    level: moderate
+    groups: [lactose]
+    swaps: [whey protein isolate, rice protein]
+    tags: [dairy]
+    aliases: [casein protein]
   collagen:
     level: low
     serving: 1 scoop (10 g)
@@ -9,12 +19,29 @@ entries:
   creatine:
     level: low
     serving: 1 teaspoon (5 g)
+  egg protein:
+    level: low
+    sources: [egg]
+  hemp protein:
+    level: moderate
+    groups: [gos]
+    swaps: [whey protein isolate, rice protein]
+    sources: [hemp seeds]
   inulin:
     level: high
     groups: [fructans]
     serving: 1 teaspoon (5 g)
     swaps: [psyllium]
     aliases: [chicory root, chicory root fibre, chicory root fiber, oligofructose, prebiotic]
+  maca:
+    level: low
+    serving: 1 teaspoon (5 g)
+  meal replacement shake:
+    level: moderate
+    groups: [fructans, gos]
+    serving: 1 bottle (400 ml)
+    swaps: [whey protein isolate, rice protein]
+    aliases: [huel, soylent, slimfast]
   pea protein:
     level: moderate
     groups: [gos]
@@ -41,6 +68,10 @@ entries:
     level: low
     serving: 2 teaspoons (8 g)
     aliases: [chlorella, wheatgrass]
+  vitamins:
+    level: low
+    serving: 1 tablet
+    aliases: [multivitamin]
   whey protein:
     level: high
     groups: [lactose]

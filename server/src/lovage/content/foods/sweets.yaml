@@ -2,6 +2,17 @@ category: sweets
 serving: 1 small bag (40 g)
 artwork: candy
 entries:
+  breath mints:
+    level: moderate
+    groups: [sorbitol]
+    serving: 4 mints (8 g)
+    swaps: [dark chocolate]
+    aliases: [mints, tic tacs, mentos]
+  candyfloss:
+    level: low
+    serving: 1 stick (30 g)
+    sources: [sugar]
+    aliases: [cotton candy, fairy floss, candy floss]
   chocolate:
     level: moderate
     groups: [lactose]
@@ -48,6 +59,13 @@ entries:
     sources: [chocolate]
     aliases: [plain chocolate, dark choc, bittersweet chocolate]
     artwork: chocolate-bar
+  fruit leather:
+    level: high
+    groups: [fructose, sorbitol]
+    serving: 1 roll (20 g)
+    swaps: [dark chocolate]
+    sources: [apple]
+    aliases: [fruit roll-up]
   fudge:
     level: moderate
     groups: [lactose]
@@ -68,6 +86,12 @@ entries:
     swaps: [dark chocolate]
     sources: [sesame seeds]
     aliases: [halvah, halwa]
+  honeycomb toffee:
+    level: moderate
+    groups: [fructans]
+    swaps: [dark chocolate]
+    sources: [sugar]
+    aliases: [cinder toffee, honeycomb, crunchie]
   ice lolly:
     level: moderate
     groups: [fructose]
@@ -112,6 +136,10 @@ entries:
     swaps: [dark chocolate]
     sources: [honey, nuts]
     aliases: [turrón]
+  peanut brittle:
+    level: low
+    sources: [peanuts, sugar]
+    aliases: [brittle]
   sorbet:
     level: moderate
     groups: [fructose]

@@ -31,22 +31,10 @@ entries:
     level: low
     aliases: [bamboo, menma]
     artwork: seedling
-  banana pepper:
-    level: low
-    serving: 2 tablespoons (30 g)
-    aliases: [pepperoncini, peperoncini]
-    artwork: bell-pepper
   bean sprouts:
     level: low
     aliases: [beansprouts, mung bean sprouts, bean shoots]
     artwork: seedling
-  bell pepper:
-    level: moderate
-    groups: [fructose]
-    small_serving: a third of a cup (43 g)
-    swaps: [green pepper, carrot]
-    aliases: [capsicum, peppers, sweet pepper, mixed peppers]
-    artwork: bell-pepper
   bitter melon:
     level: high
     groups: [gos]
@@ -62,6 +50,10 @@ entries:
     level: low
     serving: three quarters of a cup of florets (75 g)
     aliases: [broccoli florets, calabrese]
+  broccoli sprouts:
+    level: low
+    serving: half a cup (20 g)
+    artwork: seedling
   broccoli stalks:
     level: moderate
     groups: [fructose]
@@ -76,26 +68,33 @@ entries:
     swaps: [carrot, green beans, aubergine]
     sources: [broccoli]
     aliases: [tenderstem, tenderstem broccoli, sprouting broccoli]
+  canned artichoke:
+    level: moderate
+    groups: [fructans]
+    serving: half a cup (90 g)
+    small_serving: 1 heart, drained (30 g)
+    swaps: [carrot, green beans, aubergine]
+    sources: [artichoke]
+    aliases: [tinned artichoke]
+    artwork: canned-food
   canned sweetcorn:
     level: low
     sources: [sweetcorn]
     aliases: [canned corn, tinned sweetcorn, tinned corn]
     artwork: ear-of-corn
-  canned tomato:
-    level: low
-    serving: half a cup (100 g)
-    sources: [tomato]
-    aliases: [tinned tomato, crushed tomato]
-    artwork: canned-food
   capers:
     level: low
     serving: 1 tablespoon (8 g)
     artwork: olive
+  cardoon:
+    level: high
+    groups: [fructans]
+    swaps: [carrot, green beans, aubergine]
   cauliflower:
     level: high
     groups: [mannitol]
     swaps: [broccoli, parsnip]
-    aliases: [cauli, gobi, gobhi]
+    aliases: [cauliflower steak, cauli, gobi, gobhi]
   cauliflower rice:
     level: high
     groups: [mannitol]
@@ -113,20 +112,16 @@ entries:
     level: low
     aliases: [choko]
     artwork: cucumber
-  cherry tomato:
-    level: moderate
-    groups: [fructose]
-    serving: 5 tomatoes (75 g)
-    small_serving: 3 tomatoes (45 g)
-    swaps: [tomato, cucumber]
-    sources: [tomato]
-    aliases: [grape tomato, baby tomato]
-    artwork: tomato
   courgette:
     level: low
     serving: a third of a cup (65 g)
     aliases: [zucchini, courgetti, zoodles, zucchini noodles, baby marrow]
     artwork: cucumber
+  courgette flowers:
+    level: low
+    serving: 3 flowers (30 g)
+    aliases: [zucchini flowers, squash blossoms, zucchini blossoms]
+    artwork: blossom
   cucumber:
     level: low
     aliases: [cuke, lebanese cucumber]
@@ -143,16 +138,19 @@ entries:
     sources: [cucumber]
     aliases: [pickle, dill pickle, cornichon, pickled cucumber, pickle chips, dill pickle chips]
     artwork: pickle
+  giardiniera:
+    level: moderate
+    groups: [fructans, mannitol]
+    serving: half a cup (70 g)
+    swaps: [gherkin]
+    sources: [cauliflower, celery]
+    aliases: [pickled vegetables]
+    artwork: jar
   green beans:
     level: low
     serving: 15 beans (75 g)
     aliases: [french beans, string beans, haricots verts, fine beans]
     artwork: pea-pod
-  green pepper:
-    level: low
-    sources: [bell pepper]
-    aliases: [green bell pepper, green capsicum]
-    artwork: bell-pepper
   hearts of palm:
     level: low
     aliases: [palm hearts, heart of palm]
@@ -164,6 +162,11 @@ entries:
     swaps: [carrot, green beans, aubergine]
     aliases: [snow peas, mange tout, pea pods]
     artwork: pea-pod
+  marrow:
+    level: low
+    serving: a third of a cup (65 g)
+    sources: [courgette]
+    artwork: cucumber
   mushroom:
     level: high
     groups: [mannitol]
@@ -195,12 +198,6 @@ entries:
     level: low
     sources: [mushroom]
     artwork: brown-mushroom
-  passata:
-    level: low
-    serving: a quarter of a cup (72 g)
-    sources: [tomato]
-    aliases: [tomato passata]
-    artwork: tomato
   peas:
     level: high
     groups: [fructans, gos]
@@ -209,19 +206,6 @@ entries:
     swaps: [green beans, edamame]
     aliases: [green peas, garden peas, petits pois, matar, mutter]
     artwork: pea-pod
-  poblano:
-    level: low
-    serving: 1 pepper (45 g)
-    aliases: [poblano pepper, anaheim pepper, padrón pepper, shishito, shishito pepper]
-    artwork: bell-pepper
-  red pepper:
-    level: moderate
-    groups: [fructose]
-    small_serving: a third of a cup (43 g)
-    swaps: [green pepper, carrot]
-    sources: [bell pepper]
-    aliases: [red bell pepper, red capsicum, pimento, piquillo pepper]
-    artwork: bell-pepper
   romanesco:
     level: moderate
     groups: [mannitol]
@@ -240,15 +224,6 @@ entries:
     swaps: [carrot, green beans, aubergine]
     aliases: [snap peas, sugar snaps]
     artwork: pea-pod
-  sun-dried tomato:
-    level: high
-    groups: [fructose]
-    serving: 6 pieces (25 g)
-    small_serving: 2 pieces (8 g)
-    swaps: [tomato]
-    sources: [tomato]
-    aliases: [sundried tomato, semi-dried tomato]
-    artwork: tomato
   sweetcorn:
     level: moderate
     groups: [sorbitol]
@@ -257,20 +232,6 @@ entries:
     swaps: [carrot, green beans, aubergine]
     aliases: [corn, sweet corn, corn on the cob, corn kernels]
     artwork: ear-of-corn
-  tomatillo:
-    level: low
-    artwork: tomato
-  tomato:
-    level: low
-    serving: 1 small (65 g)
-    aliases: [roma tomato, plum tomato, beef tomato, beefsteak tomato, vine tomato]
-    artwork: tomato
-  tomato paste:
-    level: low
-    serving: 2 tablespoons (28 g)
-    sources: [tomato]
-    aliases: [tomato purée, tomato concentrate]
-    artwork: tomato
   vegetables:
     level: moderate
     groups: [fructans, mannitol]
@@ -280,11 +241,7 @@ entries:
   water chestnuts:
     level: low
     artwork: chestnut
-  yellow pepper:
-    level: moderate
-    groups: [fructose]
-    small_serving: a third of a cup (43 g)
-    swaps: [green pepper, carrot]
-    sources: [bell pepper]
-    aliases: [yellow bell pepper, yellow capsicum, orange bell pepper]
-    artwork: bell-pepper
+  winter melon:
+    level: low
+    aliases: [wax gourd]
+    artwork: melon
