@@ -33,6 +33,11 @@ class ApiError(HTTPError):
         self.code = code
 
 
+class AccountDeletedError(ApiError):
+    def __init__(self) -> None:
+        super().__init__(401, "account_deleted", "the account was deleted")
+
+
 def format_error(error: HTTPError) -> ErrorResponse:
     body: dict[str, Any]
     if isinstance(error, ApiError):

@@ -2,13 +2,24 @@
 
 from uuid import uuid4
 
+import pytest
+
 PUBLIC_ROUTES = {
     "GET /health",
+    "GET /recipes/<recipe_id>/image",
     "POST /auth/signup",
     "POST /auth/signin",
     "POST /auth/reset-request",
     "POST /auth/reset-confirm",
 }
+PAID_ROUTES = [
+    "GET /meditations",
+    "GET /recipes/daily",
+    "POST /analysis/flare-support",
+    "POST /analysis/foods",
+    "POST /analysis/patterns",
+    "POST /analysis/photo",
+]
 
 
 def list_requests(app):
@@ -30,6 +41,15 @@ def test_only_public_routes_answer_without_token(app, client):
     }
 
     assert answering_routes == PUBLIC_ROUTES
+
+
+@pytest.mark.parametrize("route", PAID_ROUTES)
+def test_paid_route_gives_403_without_subscription(user, route):
+    method, path = route.split()
+
+    response = user.open(path, method=method)
+
+    assert (response.status_code, response.json["code"]) == (403, "subscription_required")
 
 
 def test_production_app_has_no_dev_route(app):

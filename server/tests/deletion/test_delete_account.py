@@ -1,21 +1,29 @@
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import exists, select
+from sqlalchemy import event, exists, select
 
 from lovage.accounts.models import ResetCode
 from lovage.clock import get_current_time
 from lovage.database import db
 from lovage.deletion.purge import purge_account
+from lovage.errors import AccountDeletedError
+from lovage.media.storage import store_media_file
 from tests.api_user import PASSWORD, sign_in, sign_up
 from tests.populated_account import PDF_CONTENT, populate_collections, upload_pdf
+
+# Tables of public data. Any other table must have a user_id column.
+SHARED_TABLES = {"toilet_datasets", "toilets", "places"}
+USER_TABLES = {
+    name: table for name, table in db.metadata.tables.items() if name not in SHARED_TABLES
+}
 
 
 def list_tables_with_rows(app, user_id):
     with app.app_context():
         return {
             name
-            for name, table in db.metadata.tables.items()
+            for name, table in USER_TABLES.items()
             if db.session.scalar(
                 select(exists().where(table.c["id" if name == "users" else "user_id"] == user_id))
             )
@@ -36,7 +44,7 @@ def populated_user(app, subscriber):
 
 
 def test_populated_user_has_row_in_every_table(app, populated_user):
-    assert list_tables_with_rows(app, populated_user.id) == set(db.metadata.tables)
+    assert list_tables_with_rows(app, populated_user.id) == set(USER_TABLES)
 
 
 def test_deletion_leaves_no_row_in_any_table(app, populated_user):
@@ -52,12 +60,25 @@ def test_deletion_removes_media_directory(settings, user):
     assert not (settings.media_directory / str(user.id)).exists()
 
 
+def test_upload_that_overlaps_purge_writes_no_file(app, settings, user):
+    def delete_account(_session):
+        with app.app_context():
+            user.delete("/account")
+
+    with app.app_context():
+        event.listen(db.session(), "after_commit", delete_account, once=True)
+        with pytest.raises(AccountDeletedError):
+            store_media_file(user.id, PDF_CONTENT, "application/pdf")
+
+    assert not (settings.media_directory / str(user.id)).exists()
+
+
 def test_deletion_keeps_data_of_other_user(app, user, populated_user):
     key = upload_pdf(populated_user)
 
     user.delete("/account")
 
-    assert list_tables_with_rows(app, populated_user.id) == set(db.metadata.tables)
+    assert list_tables_with_rows(app, populated_user.id) == set(USER_TABLES)
     assert populated_user.get(f"/media/{key}").data == PDF_CONTENT
 
 

@@ -6,14 +6,21 @@ from uuid import UUID, uuid4
 
 import flask_jwt_extended
 from flask import Flask, request
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 
 from lovage.accounts.models import User, UserSession
 from lovage.database import db
-from lovage.errors import ApiError, ErrorResponse, format_error
+from lovage.errors import AccountDeletedError, ApiError, ErrorResponse, format_error
 
 ViewT = TypeVar("ViewT", bound=Callable[..., Any])
 Claims = dict[str, Any]
+
+# Built once: constructing a statement costs about as much CPU time as executing it.
+SELECT_SESSION_USER = (
+    select(User)
+    .join(UserSession)
+    .where(User.id == bindparam("user_id"), UserSession.id == bindparam("session_id"))
+)
 
 
 def allow_anonymous(view: ViewT) -> ViewT:
@@ -54,11 +61,8 @@ def revoke_all_sessions(user: User) -> None:
 
 
 def find_session_user(claims: Claims) -> User | None:
-    return db.session.scalar(
-        select(User)
-        .join(UserSession)
-        .where(User.id == UUID(claims["sub"]), UserSession.id == UUID(claims["jti"]))
-    )
+    parameters = {"user_id": UUID(claims["sub"]), "session_id": UUID(claims["jti"])}
+    return db.session.scalar(SELECT_SESSION_USER, parameters)
 
 
 def reject_invalid_token(*_causes: object) -> ErrorResponse:
@@ -68,7 +72,7 @@ def reject_invalid_token(*_causes: object) -> ErrorResponse:
 def reject_revoked_token(_header: Claims, claims: Claims) -> ErrorResponse:
     user = db.session.get(User, UUID(claims["sub"]))
     if user is None or user.deletion_requested_at is not None:
-        return format_error(ApiError(401, "account_deleted", "the account was deleted"))
+        return format_error(AccountDeletedError())
     return format_error(ApiError(401, "session_revoked", "the session was revoked"))
 
 

@@ -6,8 +6,9 @@ from uuid import UUID
 
 from flask import current_app
 
+from lovage.accounts.models import User
 from lovage.database import db
-from lovage.errors import ApiError
+from lovage.errors import AccountDeletedError, ApiError
 from lovage.media.models import MediaFile
 
 
@@ -32,7 +33,11 @@ def store_media_file(user_id: UUID, content: bytes, content_type: str) -> MediaF
     # The row is committed first, so that the cleanup task can find every file.
     db.session.add(media_file)
     db.session.commit()
+    # The purge takes the same lock, so it cannot finish before the file is written.
+    if db.session.get(User, user_id, with_for_update=True) is None:
+        raise AccountDeletedError
     path = get_media_path(media_file)
     path.parent.mkdir(parents=True, exist_ok=True)
     path.write_bytes(content)
+    db.session.commit()
     return media_file

@@ -2,14 +2,22 @@
 
 from uuid import UUID, uuid4
 
-from sqlalchemy import update
+from sqlalchemy import bindparam, update
 
 from lovage.accounts.models import User
 from lovage.clock import get_current_time
 from lovage.database import db
-from lovage.errors import ApiError
+from lovage.errors import AccountDeletedError
 from lovage.records.live_updates import publish_revision
 from lovage.records.models import Record
+
+INCREMENT_REVISION = (
+    update(User)
+    .where(User.id == bindparam("user_id"), User.deletion_requested_at.is_(None))
+    .values(revision=User.revision + 1)
+    .returning(User.revision)
+    .execution_options(dml_strategy="core_only")
+)
 
 
 def increment_revision(user_id: UUID) -> int:
@@ -18,15 +26,9 @@ def increment_revision(user_id: UUID) -> int:
     The row lock makes revisions commit in order, so that a pull never skips one. Call this
     before reading the records that the write depends on.
     """
-    revision = db.session.scalar(
-        update(User)
-        .where(User.id == user_id, User.deletion_requested_at.is_(None))
-        .values(revision=User.revision + 1)
-        .returning(User.revision),
-        execution_options={"synchronize_session": False},
-    )
+    revision = db.session.scalar(INCREMENT_REVISION, {"user_id": user_id})
     if revision is None:
-        raise ApiError(401, "account_deleted", "the account was deleted")
+        raise AccountDeletedError
     db.session.info.setdefault("revisions", {})[user_id] = revision
     return revision
 

@@ -1,9 +1,10 @@
 """Reading a user's changes in revision order."""
 
 from collections.abc import Sequence
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import select, union_all
+from sqlalchemy import CompoundSelect, Integer, Row, bindparam, literal, select, union_all
 
 from lovage.accounts.models import User
 from lovage.clock import get_current_time
@@ -14,21 +15,31 @@ from lovage.records.schemas import CollectionName, RecordOutput
 from lovage.sync.registry import COLLECTIONS
 from lovage.sync.schemas import Change, ChangePage
 
+# A revision, and the name of the table whose row has it.
+IndexEntry = Row[int, str]
 
-def list_next_revisions(user_id: UUID, cursor: int, limit: int) -> Sequence[int]:
-    """Return the first `limit` revisions after `cursor` that a record or a tombstone has."""
+
+@cache
+def build_index_query() -> CompoundSelect[int, str]:
+    """Select the first `limit` index entries of `user_id` after `cursor`, across all tables."""
     models: list[type[Record]] = [Tombstone, *(collection.model for collection in COLLECTIONS)]
+    limit = bindparam("limit", type_=Integer())
     queries = [
-        select(model.revision)
-        .where(model.user_id == user_id, model.revision > cursor)
+        select(model.revision, literal(model.__tablename__).label("table_name"))
+        .where(model.user_id == bindparam("user_id"), model.revision > bindparam("cursor"))
         .order_by(model.revision)
         .limit(limit)
         for model in models
     ]
-    return db.session.scalars(union_all(*queries).order_by("revision").limit(limit)).all()
+    return union_all(*queries).order_by("revision").limit(limit)
 
 
-def list_rows(model: type[RecordT], user_id: UUID, revisions: Sequence[int]) -> Sequence[RecordT]:
+def list_rows(
+    model: type[RecordT], user_id: UUID, entries: Sequence[IndexEntry]
+) -> Sequence[RecordT]:
+    revisions = [revision for revision, table_name in entries if table_name == model.__tablename__]
+    if not revisions:
+        return []
     is_in_page = model.revision.between(revisions[0], revisions[-1])
     return db.session.scalars(select(model).where(model.user_id == user_id, is_in_page)).all()
 
@@ -43,26 +54,27 @@ def build_change(name: CollectionName, row: Record, output: RecordOutput | None)
     )
 
 
-def list_changes(user_id: UUID, revisions: Sequence[int]) -> list[Change]:
-    tombstones = list_rows(Tombstone, user_id, revisions)
+def list_changes(user_id: UUID, entries: Sequence[IndexEntry]) -> list[Change]:
+    tombstones = list_rows(Tombstone, user_id, entries)
     changes = [build_change(row.collection, row, None) for row in tombstones]
     for collection in COLLECTIONS:
-        for row in list_rows(collection.model, user_id, revisions):
+        for row in list_rows(collection.model, user_id, entries):
             output = collection.output_schema.model_validate(row)
             changes.append(build_change(collection.name, row, output))
     return sorted(changes, key=lambda change: change.revision)
 
 
 def read_change_page(user: User, cursor: int, limit: int) -> ChangePage:
-    revisions: Sequence[int] = []
+    entries: Sequence[IndexEntry] = []
     if cursor < user.revision:
         # End the transaction of the token check, and read every table in one snapshot.
         db.session.commit()
         db.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
-        revisions = list_next_revisions(user.id, cursor, limit + 1)
-    changes = list_changes(user.id, revisions[:limit]) if revisions else []
+        parameters = {"user_id": user.id, "cursor": cursor, "limit": limit + 1}
+        entries = db.session.execute(build_index_query(), parameters).all()
+    changes = list_changes(user.id, entries[:limit]) if entries else []
     last_revision = changes[-1].revision if changes else cursor
-    has_more = len(revisions) > limit
+    has_more = len(entries) > limit
     return ChangePage(
         changes=changes,
         # A write that lost a conflict has a revision but no change. The last page skips those.

@@ -1,14 +1,16 @@
 """Last-write-wins PUT and DELETE for every record type. The caller commits."""
 
 from datetime import UTC, datetime
+from functools import cache
 from typing import Any
 from uuid import UUID
 
 from psycopg.errors import UniqueViolation
-from sqlalchemy import select
+from sqlalchemy import Select, Uuid, and_, bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import IntegrityError
 
+from lovage.accounts.models import User
 from lovage.clock import get_current_time, truncate_to_milliseconds
 from lovage.database import db
 from lovage.errors import ApiError
@@ -20,6 +22,10 @@ from lovage.records.revisions import increment_revision
 from lovage.records.schemas import RecordInput
 from lovage.sync.registry import COLLECTIONS
 
+INSERT_IDEMPOTENCY_KEY = (
+    insert(AppliedMutation).on_conflict_do_nothing().returning(AppliedMutation.user_id)
+)
+
 
 def clamp_timestamp(updated_at: datetime) -> datetime:
     return min(truncate_to_milliseconds(updated_at), get_current_time()).astimezone(UTC)
@@ -29,19 +35,36 @@ def claim_idempotency_key(user_id: UUID, idempotency_key: str | None) -> bool:
     """Store `idempotency_key`, and return False if it was stored before."""
     if idempotency_key is None:
         return True
-    statement = (
-        insert(AppliedMutation)
-        .values(user_id=user_id, idempotency_key=idempotency_key, applied_at=get_current_time())
-        .on_conflict_do_nothing()
-        .returning(AppliedMutation.user_id)
+    row = {"user_id": user_id, "idempotency_key": idempotency_key, "applied_at": get_current_time()}
+    return db.session.connection().scalar(INSERT_IDEMPOTENCY_KEY, row) is not None
+
+
+@cache
+def build_stored_query(collection: Collection[Any]) -> Select[Record, Tombstone]:
+    """Select a record and its tombstone in one round trip. At most one of them is not NULL."""
+    model = collection.model
+    record_id = bindparam("record_id", type_=Uuid())
+    return (
+        select(model, Tombstone)
+        .select_from(User)
+        .outerjoin(model, and_(model.user_id == User.id, model.id == record_id))
+        .outerjoin(
+            Tombstone,
+            and_(
+                Tombstone.user_id == User.id,
+                Tombstone.id == record_id,
+                Tombstone.collection == collection.name,
+            ),
+        )
+        .where(User.id == bindparam("user_id"))
     )
-    return db.session.scalar(statement) is not None
 
 
 def find_stored(collection: Collection[Any], user_id: UUID, record_id: UUID) -> Record | None:
     """Return the record with `record_id`, its tombstone, or None."""
-    record: Record | None = db.session.get(collection.model, (user_id, record_id))
-    return record or db.session.get(Tombstone, (user_id, record_id, collection.name))
+    parameters = {"user_id": user_id, "record_id": record_id}
+    record, tombstone = db.session.execute(build_stored_query(collection), parameters).one()
+    return record or tombstone
 
 
 def check_references(collection: Collection[Any], user_id: UUID, values: dict[str, Any]) -> None:
