@@ -13,6 +13,7 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 
 import httpx
+import psutil
 import websocket
 
 from dev import postgres
@@ -91,6 +92,9 @@ class LocalDeployment:
 
     def kill_process(self, name: str) -> None:
         kill_process_group(self.processes[name])
+
+    def list_workers(self, name: str) -> list[psutil.Process]:
+        return psutil.Process(self.processes[name].pid).children()
 
     def read_log(self, name: str) -> str:
         return (self.directory / f"{name}.log").read_text()
