@@ -16,6 +16,6 @@ steps:
   - Blend the rolled oats until fine. Add the firm banana, eggs, baking powder, cinnamon and 3 tbsp
     water, and blend until smooth. Rest for 5 minutes.
   - Brush a non-stick pan with some of the sunflower oil and set it over a medium-low heat.
-  - Drop in heaped tablespoons of the mixture. Cook for 2 minutes, until bubbles appear, then flip
+  - Drop in heaped tablespoons of the batter. Cook for 2 minutes, until bubbles appear, then flip
     and cook for 1 minute more, until set inside.
   - Repeat with the rest and serve with the maple syrup.

@@ -14,7 +14,7 @@ ingredients:
 steps:
   - Whisk the buckwheat flour, salt, one of the eggs and 140 ml water until smooth. Rest for 15
     minutes.
-  - Melt half the butter in a large non-stick pan over a medium heat. Swirl in half the mixture and
+  - Melt half the butter in a large non-stick pan over a medium heat. Swirl in half the batter and
     cook for 1 minute, until the top is dry.
   - Add half the gruyère and a slice of ham, and crack an egg into the middle. Fold in the edges to
     make a square.

@@ -13,7 +13,7 @@ ingredients:
   - { measure: 1 pinch, name: salt }
   - { measure: 50 g, name: cheddar, preparation: grated }
 steps:
-  - Heat the oven to 180°C (160°C fan). Brush a deep six-hole baking tin with half the olive oil.
+  - Heat the oven to 180°C (160°C fan). Brush a six-hole muffin tin with half the olive oil.
   - Soften the green pepper in the remaining olive oil for 4 minutes, then stir in the baby spinach.
   - Beat the eggs with the oregano and salt. Add the cheddar and the contents of the pan, and share
     between the holes.

@@ -12,9 +12,9 @@ ingredients:
   - { measure: 250 g, name: lactose-free yoghurt }
   - { measure: 6 leaves, name: mint, preparation: torn }
 steps:
-  - Stir the macadamias and desiccated coconut in a dry pan over a low heat for 2 minutes, until
+  - Toast the macadamias and desiccated coconut in a dry pan over a low heat for 2 minutes, until
     pale gold.
-  - Halve the papaya lengthways and scoop out the centre. Grate the zest from the lime, then squeeze
+  - Halve the papaya lengthways and scoop out the pips. Grate the zest from the lime, then squeeze
     half of it over the flesh.
   - Stir the zest into the lactose-free yoghurt and spoon it into the hollows.
-  - Scatter with the macadamia mixture and the mint.
+  - Scatter with the macadamias, coconut and mint.

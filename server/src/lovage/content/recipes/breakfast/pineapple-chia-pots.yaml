@@ -15,5 +15,5 @@ steps:
   - Whisk the chia seeds, almond milk, maple syrup and vanilla extract. Wait 5 minutes and whisk
     again to break up any clumps.
   - Pour into two glasses, cover and chill for at least 4 hours.
-  - Stir the desiccated coconut in a dry pan over a low heat for 2 minutes, until pale gold.
+  - Toast the desiccated coconut in a dry pan over a low heat for 2 minutes, until pale gold.
   - Top each glass with the pineapple and desiccated coconut.

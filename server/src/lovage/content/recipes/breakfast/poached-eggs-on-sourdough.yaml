@@ -16,5 +16,5 @@ steps:
     lemon juice.
   - Fill the pan with 5 cm water and bring it to a bare simmer. Slip in the eggs from a cup and
     poach for 3 to 4 minutes, until the whites are firm.
-  - Meanwhile, brown the sourdough bread in a toaster.
+  - Meanwhile, toast the sourdough bread.
   - Pile on the baby spinach and the drained eggs, and season with the black pepper.

@@ -11,7 +11,7 @@ ingredients:
   - { measure: 130 g, name: strawberries, preparation: chopped }
   - { measure: 300 g, name: lactose-free yoghurt }
 steps:
-  - Stir the rolled oats and sunflower seeds in a dry pan over a medium heat for 4 minutes, until
+  - Toast the rolled oats and sunflower seeds in a dry pan over a medium heat for 4 minutes, until
     they smell nutty.
   - Add the maple syrup, stir for 30 seconds and tip onto a plate to crisp up.
   - Crush half the strawberries with a fork and ripple them through the lactose-free yoghurt.

@@ -22,4 +22,5 @@ steps:
     simmer for 14 minutes without stirring.
   - Press in the prawns and cook for 5 minutes, turning them once, until they are pink and opaque
     and the chicken reaches 75°C.
-  - Cover and rest for 5 minutes. Serve with the lemon.
+  - Cover and rest for 5 minutes, then serve with the lemon. Chill any leftovers within an hour and
+    eat them within a day, reheated until steaming.

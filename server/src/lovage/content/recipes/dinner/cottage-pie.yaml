@@ -16,8 +16,8 @@ ingredients:
   - { measure: 1 tbsp, name: cornflour }
   - { measure: 50 g, name: cheddar, preparation: grated }
 steps:
-  - Boil the potatoes for 18 minutes. Drain and crush until smooth with the butter, salt and a
-    splash of their water.
+  - Boil the potatoes for 18 minutes. Drain and mash with the butter, salt and a splash of their
+    water.
   - Meanwhile, brown the beef mince in a dry pan for 8 minutes. Add the carrots, parsnip, thyme,
     tamari and 400 ml water, and simmer for 20 minutes.
   - Heat the oven to 200°C (180°C fan). Mix the cornflour with 2 tbsp cold water and stir it into

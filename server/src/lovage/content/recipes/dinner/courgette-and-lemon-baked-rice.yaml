@@ -21,4 +21,5 @@ steps:
     tightly and bake for 20 minutes.
   - Fork in the baby spinach and dill. Scatter with the feta and pine nuts, and bake uncovered for 8
     minutes.
-  - Squeeze over half the lemon before serving.
+  - Squeeze over half the lemon and serve. Chill any leftovers within an hour and eat them within a
+    day, reheated until steaming.

@@ -20,4 +20,4 @@ steps:
   - Heat the sunflower oil in a wok and fry the chicken breast for 6 minutes, until it reaches 75°C
     with no pink inside.
   - Add the ginger, carrot and pak choi, and toss for 3 minutes.
-  - Add the rice noodles and the tamari mixture, and toss until hot and glossy.
+  - Add the rice noodles and the sauce, and toss until hot and glossy.

@@ -20,4 +20,4 @@ steps:
     and 800 ml water.
   - Cover and simmer gently for 80 minutes.
   - Add the potatoes, carrots and green pepper. Simmer half covered for 30 minutes, until the beef
-    is well past 75°C and falls apart under a fork.
+    falls apart under a fork.

@@ -1,7 +1,7 @@
 title: Lemon and oregano chicken traybake
 description: Greek-style potatoes that soak up everything in the tin.
 servings: 4
-minutes: 55
+minutes: 60
 is_vegetarian: false
 artwork: { left: lemon, center: poultry-leg, right: potato }
 ingredients:

@@ -16,7 +16,7 @@ ingredients:
   - { measure: 400 g, name: pork tenderloin, preparation: trimmed }
 steps:
   - Heat the oven to 210°C (190°C fan). Toss the parsnips, carrots and new potatoes with the olive
-    oil and salt, and bake for 12 minutes.
+    oil and salt, and roast for 12 minutes.
   - Mix the dijon mustard, maple syrup and thyme, and spread over the pork tenderloin.
-  - Add it to the tray and bake for 22 to 25 minutes, until it reaches 75°C in the thickest part.
+  - Add it to the tray and roast for 22 to 25 minutes, until it reaches 75°C in the thickest part.
   - Rest for 5 minutes, then slice thickly and spoon over whatever is left in the tray.

@@ -19,4 +19,4 @@ steps:
   - Boil the new potatoes in a large pan for 3 minutes. Add the gluten-free pasta and cook as the
     packet says, adding the green beans for the last 5 minutes.
   - Drain, keeping a cup of the water.
-  - Toss with the basil paste, off the heat, adding enough of the water to make it glossy.
+  - Toss with the paste, off the heat, adding enough of the water to make it glossy.

@@ -23,4 +23,5 @@ steps:
   - Add the potatoes, coconut milk, salt and 400 ml water. Cover and simmer for 12 minutes.
   - Add the green beans and firm tofu, and simmer uncovered for 10 minutes. Meanwhile, boil the
     basmati rice for 10 minutes and drain.
-  - Crush a few potatoes to thicken the liquid, add the lime juice and serve on the rice.
+  - Crush a few potatoes to thicken the sauce, add the lime juice and serve on the rice. Chill any
+    leftovers within an hour and eat them within a day, reheated until steaming.

@@ -14,8 +14,8 @@ ingredients:
   - { measure: 50 g, name: cheddar, preparation: "mature, finely grated" }
   - { measure: 2 tsp, name: lemon juice }
 steps:
-  - Heat the oven to 210°C (190°C fan). Toss the carrots with the olive oil and bake for 25 minutes,
-    until soft and browned.
+  - Heat the oven to 210°C (190°C fan). Toss the carrots with the olive oil and roast for 25
+    minutes, until soft and browned.
   - Meanwhile, melt the butter in a wide pan, fry the sage until crisp and lift it out. Stir in the
     arborio rice and salt.
   - Add 750 ml hot water a ladleful at a time, stirring, for about 20 minutes, until the rice is

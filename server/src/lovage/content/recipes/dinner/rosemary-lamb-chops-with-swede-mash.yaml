@@ -15,8 +15,8 @@ ingredients:
   - { measure: 2 tsp, name: rosemary, preparation: finely chopped }
   - { measure: ½ tsp, name: salt }
 steps:
-  - Boil the swede and potatoes for 22 minutes. Drain and crush with the butter and half the salt.
+  - Boil the swede and potatoes for 22 minutes. Drain and mash with the butter and half the salt.
   - Meanwhile, stir the mint and sugar with 1 tbsp boiling water, then add the red wine vinegar.
   - Rub the lamb chops with the rosemary and remaining salt. Sear in a hot pan for 3 to 4 minutes on
     each side, browning the edges too, until they reach 63°C for medium.
-  - Rest for 5 minutes and serve with the swede mixture and the mint spooned over.
+  - Rest for 5 minutes and serve on the mash, with the sauce spooned over.

@@ -19,5 +19,5 @@ steps:
     with no pink left.
   - Add the carrots and rosemary, and cook for 5 minutes.
   - Add the tinned tomatoes, bay leaves, salt and 300 ml water. Half cover and simmer for 45
-    minutes, which takes it well past 75°C. Remove the bay leaves.
+    minutes, until thick and rich. Remove the bay leaves.
   - Boil the gluten-free pasta as the packet says, drain and toss through. Serve with the parmesan.

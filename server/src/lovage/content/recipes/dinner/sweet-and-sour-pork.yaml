@@ -21,5 +21,5 @@ steps:
     brown sugar and 100 ml water.
   - Heat the sunflower oil in a wok and fry the pork for 6 minutes. Add the green pepper, carrot and
     pineapple, and toss for 4 minutes.
-  - Pour in the mixture and bubble for 2 minutes, until it is thick and the pork reaches 75°C. Serve
+  - Pour in the sauce and bubble for 2 minutes, until it is thick and the pork reaches 75°C. Serve
     on the rice.

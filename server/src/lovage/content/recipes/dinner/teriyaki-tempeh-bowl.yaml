@@ -18,6 +18,6 @@ ingredients:
 steps:
   - Boil the brown rice for 25 minutes, adding the carrot and green beans for the last 5. Drain.
   - Meanwhile, mix the tamari, maple syrup, rice vinegar, ginger and cornflour with 5 tbsp water.
-  - Fry the tempeh in the sunflower oil for 4 minutes on each side. Pour in the mixture and let it
+  - Fry the tempeh in the sunflower oil for 4 minutes on each side. Pour in the sauce and let it
     bubble for 1 minute, until sticky.
   - Spoon over the brown rice.

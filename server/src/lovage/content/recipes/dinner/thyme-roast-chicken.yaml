@@ -1,7 +1,7 @@
 title: Thyme roast chicken
 description: The whole Sunday dinner in one tin.
 servings: 5
-minutes: 105
+minutes: 115
 is_vegetarian: false
 artwork: { left: carrot, center: poultry-leg, right: herb }
 ingredients:
@@ -19,7 +19,7 @@ steps:
     and half the salt. Put the lemon inside and wash your hands.
   - Toss the potatoes and carrots with the olive oil and remaining salt in a large tin, and set the
     chicken on top.
-  - Cook for about 80 minutes, until the thickest part of the leg reaches 75°C with no pink at the
+  - Roast for about 80 minutes, until the thickest part of the leg reaches 75°C with no pink at the
     bone.
   - Rest the chicken on a board for 15 minutes while the tin goes back in the oven to brown.
   - Steam the kale for 4 minutes, then carve and serve.

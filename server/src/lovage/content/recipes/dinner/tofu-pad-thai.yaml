@@ -20,6 +20,6 @@ steps:
     lime juice, brown sugar and 3 tbsp water.
   - Heat the sunflower oil in a wok and fry the firm tofu for 6 minutes. Push it aside, add the eggs
     and stir until set.
-  - Add the rice noodles, bean sprouts and the tamari mixture. Toss for 3 minutes, until steaming
-    hot throughout.
+  - Add the rice noodles, bean sprouts and the sauce. Toss for 3 minutes, until steaming hot
+    throughout.
   - Fold in the chives and serve with the peanuts.

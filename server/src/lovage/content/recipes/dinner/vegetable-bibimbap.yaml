@@ -23,4 +23,4 @@ steps:
     for 2 to 3 minutes each, until steaming hot.
   - Fry the eggs in the remaining sesame oil until the whites are firm.
   - Mix the miso paste, maple syrup, rice vinegar, paprika and 1 tbsp water.
-  - Arrange everything on the rice, spoon over the mixture and sprinkle with the sesame seeds.
+  - Arrange everything on the rice, spoon over the sauce and sprinkle with the sesame seeds.

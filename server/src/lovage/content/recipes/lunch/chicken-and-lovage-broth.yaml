@@ -1,7 +1,7 @@
 title: Chicken and lovage broth
 description: A clear, restoring bowl in which lovage gives the savoury depth.
 servings: 4
-minutes: 45
+minutes: 50
 is_vegetarian: false
 artwork: { left: poultry-leg, center: pot-of-food, right: herb }
 ingredients:

@@ -15,7 +15,7 @@ ingredients:
   - { measure: 3 tbsp, name: coriander, preparation: chopped }
   - { measure: 8 leaves, name: lettuce }
 steps:
-  - Stir 1 tbsp of the jasmine rice in a dry pan for 5 minutes, until golden, then pound it to a
+  - Toast 1 tbsp of the jasmine rice in a dry pan for 5 minutes, until golden, then pound it to a
     coarse powder. Boil the rest for 10 minutes and drain.
   - Heat the sunflower oil and fry the chicken mince for 8 minutes, breaking it up, until it reaches
     75°C with no pink left.

@@ -15,5 +15,5 @@ ingredients:
 steps:
   - Boil the eggs for 9 minutes, cool them under the tap and peel.
   - Chop roughly and fold with the mayonnaise, dijon mustard and chives.
-  - Lightly brown the gluten-free bread in a toaster.
+  - Lightly toast the gluten-free bread.
   - Layer with the watercress, the egg mixture and the radishes.

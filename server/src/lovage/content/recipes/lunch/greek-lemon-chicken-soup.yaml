@@ -19,4 +19,6 @@ steps:
     no pink inside. Shred the chicken and discard the bay leaf.
   - Whisk the eggs with the lemon juice, then slowly whisk in two ladlefuls of the hot liquid.
   - Pour back into the pan with the chicken. Stir over a low heat for 3 minutes, without boiling,
-    until steaming and slightly thickened. Add the dill.
+    until steaming and slightly thickened.
+  - Serve with the dill. Chill any leftovers within an hour and eat them within a day, reheated
+    until steaming.

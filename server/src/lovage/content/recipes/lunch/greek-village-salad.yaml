@@ -18,4 +18,4 @@ steps:
   - Boil the new potatoes for 14 minutes, until tender, and drain.
   - Whisk the olive oil, red wine vinegar and oregano, and toss half with the warm potatoes.
   - Add the tomatoes, cucumber, green pepper and olives.
-  - Lay the feta on top in two slabs and spoon over the remaining olive oil mixture.
+  - Lay the feta on top in two slabs and spoon over the rest of the dressing.

@@ -19,6 +19,7 @@ steps:
   - Fry the carrot in 1 tsp of the sesame oil for 3 minutes and lift out. Wilt the baby spinach in
     the same pan and squeeze it dry.
   - Cook the eggs in the remaining sesame oil as one flat layer, until set, then cut into strips.
-  - Spread the rice thinly over the nori, leaving the far edge bare. Lay the fillings across, curl
+  - Spread the rice thinly over the nori, leaving the far edge bare. Lay the fillings across, roll
     up tightly and seal with water.
-  - Slice with a wet knife and sprinkle with the sesame seeds.
+  - Slice with a wet knife and sprinkle with the sesame seeds. Serve now, or chill within an hour
+    and eat within a day.

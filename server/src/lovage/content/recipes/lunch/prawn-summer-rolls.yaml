@@ -19,5 +19,4 @@ steps:
   - Stir the peanut butter, tamari and lime juice with 2 tbsp warm water until smooth.
   - Wet a sheet of rice paper in warm water for 5 seconds and lay it on a damp board. Add a sixth of
     the prawns, rice noodles, carrot, lettuce and mint.
-  - Fold in the sides and tuck it up tightly. Repeat, and serve with the peanut butter mixture for
-    dipping.
+  - Fold in the sides and roll up tightly. Repeat, and serve with the sauce for dipping.

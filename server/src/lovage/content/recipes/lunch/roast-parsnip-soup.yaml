@@ -15,7 +15,7 @@ ingredients:
   - { measure: 40 g, name: walnuts, preparation: chopped }
 steps:
   - Heat the oven to 200°C (180°C fan). Toss the parsnips and potato with the olive oil and thyme,
-    and bake for 25 minutes, until golden.
+    and roast for 25 minutes, until golden.
   - Tip into a pan with the salt, nutmeg and 1.2 litres water. Simmer for 10 minutes.
   - Take off the heat and use a stick blender until smooth. Sharpen with the lemon juice.
   - Serve scattered with the walnuts.

@@ -14,7 +14,7 @@ ingredients:
   - { measure: 1 tbsp, name: olive oil }
   - { measure: 50 g, name: rocket }
 steps:
-  - Boil the potatoes for 12 minutes. Drain, steam dry and crush until smooth.
+  - Boil the potatoes for 12 minutes. Drain, steam dry and mash.
   - Mix in the salmon, dill, capers and the grated zest of the lemon. Shape into four rounds, press
     into the polenta and chill for 10 minutes.
   - Fry in the olive oil over a medium heat for 5 minutes on each side, until crisp and steaming hot

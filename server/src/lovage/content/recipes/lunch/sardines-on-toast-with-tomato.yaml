@@ -13,7 +13,7 @@ ingredients:
   - { measure: 1 tsp, name: lemon juice }
   - { measure: 1 tsp, name: olive oil }
 steps:
-  - Heat the grill and brown the sourdough bread on both sides.
+  - Heat the grill and toast the sourdough bread on both sides.
   - Grate the cut sides of the tomato, discard the skin and spread the pulp over the slices.
   - Lay the sardines on top and grill for 2 minutes, until hot.
   - Mix the capers, parsley, lemon juice and olive oil, and spoon over.

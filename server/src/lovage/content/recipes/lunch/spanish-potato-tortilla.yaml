@@ -1,7 +1,7 @@
 title: Spanish potato tortilla
 description: Thick, tender wedges, as good cold as warm.
 servings: 4
-minutes: 40
+minutes: 45
 is_vegetarian: true
 artwork: { left: potato, center: shallow-pan-of-food, right: egg }
 ingredients:

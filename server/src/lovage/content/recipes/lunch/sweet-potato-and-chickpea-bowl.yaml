@@ -19,4 +19,4 @@ steps:
   - Meanwhile, toss the sweet potato and tinned chickpeas with the olive oil, smoked paprika and
     salt. Bake for 20 minutes, stir in the kale and bake for 5 more.
   - Stir the tahini with the lemon juice and 2 tbsp water until smooth.
-  - Pile everything into bowls and drizzle with the tahini mixture.
+  - Pile everything into bowls and drizzle with the dressing.

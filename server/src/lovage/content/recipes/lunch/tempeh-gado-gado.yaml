@@ -20,4 +20,4 @@ steps:
     the last 4 and the bean sprouts for the last 2. Drain, then peel and halve the eggs.
   - Heat the sunflower oil and fry the tempeh for 4 minutes on each side, until well browned.
   - Whisk the peanut butter, tamari, lime juice and brown sugar with 5 tbsp hot water.
-  - Arrange everything on two plates and pour the mixture over.
+  - Arrange everything on two plates and pour the sauce over.

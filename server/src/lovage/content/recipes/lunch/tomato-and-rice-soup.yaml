@@ -18,4 +18,5 @@ steps:
   - Add the tinned tomatoes, oregano, salt and 1.1 litres water. Simmer for 12 minutes, then take
     off the heat and use a stick blender until smooth.
   - Add the white rice and simmer for 15 minutes, stirring often, until tender.
-  - Stir in the basil and serve with the cheddar.
+  - Stir in the basil and serve with the cheddar. Chill any leftovers within an hour and eat them
+    within a day, reheated until steaming.

@@ -15,7 +15,7 @@ ingredients:
   - { measure: 60 g, name: feta, preparation: crumbled }
 steps:
   - Heat the oven to 210°C (190°C fan). Toss the carrots with 1 tbsp of the olive oil and the cumin,
-    and bake for 25 minutes.
+    and roast for 25 minutes.
   - Meanwhile, simmer the quinoa for 14 minutes, adding the tinned lentils for the last 2. Drain
     well.
   - Toss with the carrots, lemon juice, rocket and remaining olive oil.
