@@ -16,6 +16,6 @@ steps:
     nothing sticks.
   - Add the chicken thighs, half cover and simmer gently for 20 minutes, until they reach 75°C with
     no pink inside. Lift them onto a plate.
-  - Simmer the rice for 20 minutes more, then whisk for a minute to break up the grains.
+  - Simmer the rice for 20 minutes more, then whisk for a minute, until smooth and thick.
   - Shred the chicken and stir it back in with the tamari. Top with the sesame oil, chives and
     remaining ginger.
