@@ -22,7 +22,7 @@ const featureZones = features.map((feature) => ({
 }));
 
 module.exports = defineConfig([
-  globalIgnores(['server', 'src/api/generated', '**/dist', '**/.expo', 'android', 'ios']),
+  globalIgnores(['server', '**/generated', '**/dist', '**/.expo', 'android', 'ios']),
   expoConfig,
   prettierConfig,
   {

@@ -1,0 +1,153 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import {
+  createContext,
+  type ReactNode,
+  use,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
+import { Keyboard, TextInput, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radius, spacing } from '../tokens/metrics';
+import { useBackButton } from '../useBackButton';
+import { createStyles } from '../useTheme';
+import { Artwork } from './Artwork';
+import { IconButton } from './Button';
+import { confirmDiscard } from './Dialog';
+import { Row } from './Layout';
+import { Text } from './Text';
+import { type TextInputComponent, TextInputContext } from './TextField';
+
+/** The input that text fields use inside a sheet. */
+export const SheetInputContext = createContext<{ Input: TextInputComponent }>({ Input: TextInput });
+
+interface SheetProps {
+  title: string;
+  artwork?: string;
+  /** Makes closing ask first. */
+  isDirty?: boolean;
+  /** Stays below the scrolling content. */
+  footer?: ReactNode;
+  /** Must unmount the sheet. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A modal bottom sheet that is open for as long as it is mounted. */
+export function Sheet({ title, artwork, isDirty, footer, onClose, children }: SheetProps) {
+  const styles = useStyles();
+  const appearance = useSheetAppearance();
+  const insets = useSafeAreaInsets();
+  const sheetInput = use(SheetInputContext);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const modalRef = useRef<BottomSheetModal>(null);
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+    return () => Keyboard.dismiss();
+  }, []);
+
+  async function requestClose() {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  }
+  useBackButton(requestClose);
+
+  // The library remounts a backdrop whose component changes, so it reads the handler from a ref.
+  const requestCloseRef = useRef(requestClose);
+  useEffect(() => {
+    requestCloseRef.current = requestClose;
+  });
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...props}
+        accessible={false}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        opacity={0.45}
+        pressBehavior={0}
+        onPress={() => requestCloseRef.current()}
+      />
+    ),
+    [],
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      {...appearance}
+      accessible={false}
+      stackBehavior="push"
+      topInset={insets.top + spacing.sm}
+      backdropComponent={renderBackdrop}
+      enablePanDownToClose={!isDirty}
+      keyboardBlurBehavior="restore"
+      // The library also reports the closing animation that follows an unmount.
+      onDismiss={() => modalRef.current && onClose()}
+    >
+      <TextInputContext value={sheetInput}>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={requestClose}
+          style={styles.body}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View style={[styles.content, { paddingBottom: footerHeight + spacing.sm }]}>
+              <Row gap="sm" style={styles.header}>
+                {artwork && <Artwork name={artwork} />}
+                <Text role="heading" variant="subheading" isFlexible numberOfLines={2}>
+                  {title}
+                </Text>
+                <IconButton icon="close" label="Close" color="text" onPress={requestClose} />
+              </Row>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+          {/* The sheet takes its height from the scroll view, so the footer overlaps its padding. */}
+          <View
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            style={[
+              styles.footer,
+              { marginTop: -footerHeight, paddingBottom: Math.max(insets.bottom, spacing.lg) },
+            ]}
+          >
+            {footer}
+          </View>
+        </View>
+      </TextInputContext>
+    </BottomSheetModal>
+  );
+}
+
+/** The props that give any @gorhom/bottom-sheet the look of Lovage's sheets. */
+export const useSheetAppearance = createStyles(({ colors, shadow }) => ({
+  backgroundStyle: {
+    borderRadius: radius.sheet,
+    backgroundColor: colors.page,
+    boxShadow: shadow,
+  },
+  handleStyle: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  handleIndicatorStyle: { width: 36, backgroundColor: colors.outline },
+}));
+
+const useStyles = createStyles(({ colors }) => ({
+  body: { flex: 1 },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.xl },
+  header: { marginRight: -10, marginBottom: -spacing.sm },
+  footer: {
+    gap: spacing.xs,
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    backgroundColor: colors.page,
+  },
+}));

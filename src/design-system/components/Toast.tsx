@@ -1,0 +1,89 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+
+import { durationsMs, radius, sizes, spacing } from '../tokens/metrics';
+import { createStyles } from '../useTheme';
+import type { Action } from './Button';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const MESSAGE_DURATION_MS = 3000;
+const ACTION_DURATION_MS = 6000;
+// Clears a screen's footer button.
+const BOTTOM_OFFSET = sizes.button + spacing.xxxl;
+
+const useToastStore = create<{ toast: { message: string; action?: Action } | null }>(() => ({
+  toast: null,
+}));
+
+export function showToast(message: string, action?: Action): void {
+  useToastStore.setState({ toast: { message, action } });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function hideToast(): void {
+  useToastStore.setState({ toast: null });
+}
+
+export function ToastHost() {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const toast = useToastStore((state) => state.toast);
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(hideToast, toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) return null;
+  const { message, action } = toast;
+  return (
+    <Animated.View
+      role="status"
+      entering={FadeIn.duration(durationsMs.transition)}
+      style={[
+        styles.toast,
+        { bottom: insets.bottom + BOTTOM_OFFSET, pointerEvents: action ? 'auto' : 'none' },
+      ]}
+    >
+      <Text variant="label" color="page" scaleLimit="control" isFlexible numberOfLines={3}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable
+          onPress={() => {
+            hideToast();
+            action.onPress();
+          }}
+          style={styles.action}
+        >
+          <Text variant="label" color="page" scaleLimit="control" style={styles.actionLabel}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </Animated.View>
+  );
+}
+
+const useStyles = createStyles(({ colors, shadow }) => ({
+  toast: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.field,
+    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.xl,
+    borderRadius: radius.tile,
+    backgroundColor: colors.text,
+    boxShadow: shadow,
+  },
+  action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
+  actionLabel: { textDecorationLine: 'underline' },
+}));
