@@ -1,0 +1,77 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { NetworkError } from '@/api';
+import { readValue, writeValue } from '@/database/keyValues';
+
+import { useIsOnline } from './useIsOnline';
+import { useUserData } from './useUserData';
+
+interface CacheEntry<Data> {
+  data: Data;
+  fetchedAt: string;
+}
+
+interface CachedQueryOptions<Data> {
+  key: string;
+  /** Receives the cached data, so that it can send a conditional request. */
+  fetchData: (cachedData: Data | undefined) => Promise<Data>;
+  /** Data is fetched once after launch, and again when it is used after this long. */
+  staleTimeMs: number;
+  isEnabled?: boolean;
+}
+
+export interface CachedQuery<Data> {
+  data: Data | undefined;
+  fetchedAt: string | undefined;
+  /** True while there is no data and some may still arrive. */
+  isLoading: boolean;
+  isFetching: boolean;
+  isOffline: boolean;
+  error: Error | null;
+  refetch: () => void;
+  storeData: (data: Data) => Promise<void>;
+}
+
+/** Shows the last response from the local database at once, and refreshes it from the server. */
+export function useCachedQuery<Data>(options: CachedQueryOptions<Data>): CachedQuery<Data> {
+  const { key, fetchData, staleTimeMs, isEnabled = true } = options;
+  const { database } = useUserData();
+  const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
+
+  const cacheQuery = useQuery({
+    queryKey: ['cache', key],
+    queryFn: () => readValue<CacheEntry<Data>>(database, key),
+    staleTime: Infinity,
+    gcTime: Infinity,
+  });
+
+  async function storeData(data: Data) {
+    const entry = { data, fetchedAt: new Date().toISOString() };
+    await writeValue(database, key, entry);
+    queryClient.setQueryData(['cache', key], entry);
+  }
+
+  const refreshQuery = useQuery({
+    queryKey: ['refresh', key],
+    queryFn: async () => {
+      await storeData(await fetchData(cacheQuery.data?.data));
+      return null;
+    },
+    enabled: isEnabled && !cacheQuery.isPending,
+    staleTime: staleTimeMs,
+    // Otherwise each component that mounts after a failure would return all of them to loading.
+    retryOnMount: false,
+  });
+
+  return {
+    data: cacheQuery.data?.data,
+    fetchedAt: cacheQuery.data?.fetchedAt,
+    isLoading: cacheQuery.isPending || (!cacheQuery.data && refreshQuery.isFetching),
+    isFetching: refreshQuery.isFetching,
+    isOffline: !isOnline || refreshQuery.error instanceof NetworkError,
+    error: refreshQuery.error,
+    refetch: () => void refreshQuery.refetch(),
+    storeData,
+  };
+}
