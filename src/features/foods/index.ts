@@ -10,3 +10,6 @@ export {
 export { searchFoods } from './foodSearch';
 export { containsTrigger } from './triggerMatching';
 export { normalizePhrase } from './words';
+export { FODMAP_GROUP_IDS, FODMAP_GROUPS, type FodmapGroup } from './fodmapGroups';
+export { LevelBadge } from './LevelBadge';
+export { useCatalog } from './useCatalog';

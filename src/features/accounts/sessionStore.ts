@@ -1,0 +1,82 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { createStore, type StoreApi } from 'zustand';
+
+import { type ApiError, configureClient, defaultClient } from '@/api';
+import { closeDialog, hideToast } from '@/design-system';
+import type { Services } from '@/services';
+import {
+  eraseUserData,
+  invalidateLocalQueries,
+  openUserData,
+  type UserData,
+  type UserSession,
+} from '@/sync';
+
+export const SESSION_KEY = 'session';
+
+/** Only `expired` keeps the user's local data, so that their unsent queue can replay. */
+export type EndReason = 'expired' | 'signedOut' | 'accountDeleted';
+
+export interface SessionState {
+  isRestored: boolean;
+  /** Null while signed out. */
+  userData: UserData | null;
+  endReason: EndReason | null;
+  restoreSession(): Promise<void>;
+  startSession(session: UserSession): Promise<void>;
+  endSession(reason: EndReason): Promise<void>;
+}
+
+export function createSessionStore(
+  services: Services,
+  queryClient: QueryClient,
+): StoreApi<SessionState> {
+  const { apiUrl, secureStore } = services;
+
+  return createStore<SessionState>((set, get) => {
+    async function openSession(session: UserSession) {
+      function onUnauthorized(error: ApiError) {
+        // A late response to an earlier session must not end the current one.
+        if (get().userData?.session !== session) return;
+        void get().endSession(error.code === 'account_deleted' ? 'accountDeleted' : 'expired');
+      }
+      const userData = await openUserData(services, session, {
+        onUnauthorized,
+        onRecordsChange: (collections) => void invalidateLocalQueries(queryClient, collections),
+      });
+      configureClient(defaultClient, { baseUrl: apiUrl, token: session.token, onUnauthorized });
+      queryClient.clear();
+      set({ userData, endReason: null });
+    }
+
+    return {
+      isRestored: false,
+      userData: null,
+      endReason: null,
+
+      async restoreSession() {
+        configureClient(defaultClient, { baseUrl: apiUrl });
+        const storedSession = await secureStore.getItem(SESSION_KEY);
+        if (storedSession) await openSession(JSON.parse(storedSession));
+        set({ isRestored: true });
+      },
+
+      async startSession(session) {
+        await secureStore.setItem(SESSION_KEY, JSON.stringify(session));
+        await openSession(session);
+      },
+
+      async endSession(endReason) {
+        const { userData } = get();
+        if (!userData) return;
+        set({ userData: null, endReason });
+        configureClient(defaultClient, { baseUrl: apiUrl });
+        hideToast();
+        closeDialog();
+        await secureStore.deleteItem(SESSION_KEY);
+        await userData.close();
+        if (endReason !== 'expired') await eraseUserData(services, userData.session.user.id);
+      },
+    };
+  });
+}

@@ -1,0 +1,1 @@
+export { type Appearance, AppearanceProvider, useAppearance } from './AppearanceProvider';

@@ -1,0 +1,3 @@
+export { DISCLAIMER } from './disclaimer';
+export { RedFlagNotice } from './RedFlagNotice';
+export * from './redFlags';

@@ -1,0 +1,56 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
+import type { Entitlement } from '@/api';
+import { showToast } from '@/design-system';
+import { useServices } from '@/services';
+import { useCachedQuery } from '@/sync';
+import { MINUTE_MS } from '@/time/localDate';
+import { useClock } from '@/time/useClock';
+
+import { hasAccess } from './access';
+
+const ENTITLEMENT_STALE_TIME_MS = MINUTE_MS;
+
+interface Subscription {
+  status: 'loading' | 'active' | 'locked';
+  entitlement: Entitlement | undefined;
+  isOffline: boolean;
+  storeEntitlement: (entitlement: Entitlement) => Promise<void>;
+}
+
+/** Dates the check by this phone's clock, so that a slow clock doesn't put it in the future. */
+function stampEntitlement(entitlement: Entitlement): Entitlement {
+  return { ...entitlement, checkedAt: new Date().toISOString() };
+}
+
+export function useSubscription(): Subscription {
+  const { billing } = useServices();
+  const query = useCachedQuery<Entitlement>({
+    key: 'entitlement',
+    fetchData: async () => stampEntitlement(await billing.getEntitlement()),
+    staleTimeMs: ENTITLEMENT_STALE_TIME_MS,
+  });
+  const isActive = useClock((now) => hasAccess(query.data, now));
+  const isRenewingCache = !!query.data?.active && query.isFetching && !query.error;
+  const inactiveStatus = query.isLoading || isRenewingCache ? 'loading' : 'locked';
+  return {
+    status: isActive ? 'active' : inactiveStatus,
+    entitlement: query.data,
+    isOffline: query.isOffline,
+    storeEntitlement: (entitlement) => query.storeData(stampEntitlement(entitlement)),
+  };
+}
+
+export function useRestorePurchase(): UseMutationResult<void, Error, void> {
+  const { billing } = useServices();
+  const { storeEntitlement } = useSubscription();
+  return useMutation({
+    mutationFn: async () => {
+      const entitlement = await billing.restore();
+      await storeEntitlement(entitlement);
+      showToast(
+        entitlement.active ? 'Lovage Plus is active' : 'No subscription found for this account',
+      );
+    },
+  });
+}
