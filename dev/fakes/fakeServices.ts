@@ -1,0 +1,24 @@
+import { showToast } from '@/design-system';
+import type { Services } from '@/services';
+import { TextInput } from 'react-native';
+
+import { FakeBillingService } from './FakeBillingService';
+import { createFakePhotos } from './fakePhotos';
+import type { FakeSettingsStore } from './fakeSettings';
+
+/** The stand-ins that the browser preview and Jest share. */
+export function createFakeServices(settings: FakeSettingsStore) {
+  return {
+    billing: new FakeBillingService(async () => settings.getState().purchaseOutcome),
+    createUuid: () => crypto.randomUUID(),
+    network: {
+      watchConnection(onChange) {
+        onChange(settings.getState().isOnline);
+        return settings.subscribe((state) => onChange(state.isOnline));
+      },
+    },
+    openSystemSettings: async () => showToast("On a phone, this opens the system's settings"),
+    photos: createFakePhotos(settings),
+    SheetTextInput: TextInput,
+  } satisfies Partial<Services>;
+}

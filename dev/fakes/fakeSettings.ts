@@ -1,0 +1,46 @@
+import type { PermissionService, PermissionState } from '@/services/permissions';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+export const FAKE_SETTINGS_KEY = 'fake-settings';
+
+type PermissionName = `${'camera' | 'location' | 'microphone' | 'notification'}Permission`;
+
+/** What the stand-ins report about the device. */
+export interface FakeSettings extends Record<PermissionName, PermissionState> {
+  isOnline: boolean;
+  /** The user's answer to a request for an undetermined permission. */
+  permissionAnswer: 'granted' | 'denied';
+  /** What the camera and the gallery return. */
+  photoUri: string;
+  purchaseOutcome: 'succeed' | 'cancel' | 'fail';
+}
+
+export type FakeSettingsStore = StoreApi<FakeSettings>;
+
+export function createFakeSettings(overrides?: Partial<FakeSettings>): FakeSettingsStore {
+  return createStore<FakeSettings>(() => ({
+    cameraPermission: 'undetermined',
+    isOnline: true,
+    locationPermission: 'undetermined',
+    microphonePermission: 'undetermined',
+    notificationPermission: 'undetermined',
+    permissionAnswer: 'granted',
+    photoUri: 'data:image/jpeg;base64,/9j/2Q==',
+    purchaseOutcome: 'succeed',
+    ...overrides,
+  }));
+}
+
+export function createFakePermission(
+  settings: FakeSettingsStore,
+  name: PermissionName,
+): PermissionService {
+  return {
+    getPermission: async () => settings.getState()[name],
+    async requestPermission() {
+      const { [name]: permission, permissionAnswer } = settings.getState();
+      if (permission === 'undetermined') settings.setState({ [name]: permissionAnswer });
+      return settings.getState()[name];
+    },
+  };
+}

@@ -1,0 +1,1 @@
+export { SignedInLayout as default, CrashScreen as ErrorBoundary } from '@/features/shell';

@@ -1,0 +1,5 @@
+export { LOG_KINDS, type LogEntry, readLogEntries, useLogEntries } from './logEntries';
+export { LogEntryList } from './LogEntryList';
+export { type LogRequest, LogSheet } from './LogSheet';
+export { FrequentMeals } from './meal/FrequentMeals';
+export { useFrequentMeals } from './meal/useFrequentMeals';

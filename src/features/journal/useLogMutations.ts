@@ -1,0 +1,40 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { playSaveHaptic, showToast } from '@/design-system';
+import { useServices } from '@/services';
+import { type DeletedRecords, type Draft, type SaveOptions, useUserData } from '@/sync';
+
+import { LOG_KINDS, type LogCollection } from './logEntries';
+
+export function useSaveLog<Name extends LogCollection>(
+  collection: Name,
+  onSaved: (id: string) => void,
+): (log: { draft: Draft<Name> } & SaveOptions) => void {
+  const { records } = useUserData();
+  // One id for as long as the form is open, so that a double tap on Save stores one entry.
+  const [newId] = useState(useServices().createUuid);
+  return useMutation({
+    mutationFn: ({ draft, ...options }: { draft: Draft<Name> } & SaveOptions) =>
+      records.saveRecord(collection, { ...draft, id: draft.id ?? newId }, options),
+    onSuccess: (id) => {
+      playSaveHaptic();
+      onSaved(id);
+    },
+  }).mutate;
+}
+
+/** Returns a function that deletes an entry and offers to undo it. */
+export function useDeleteLog(): (entry: { collection: LogCollection; id: string }) => void {
+  const { records } = useUserData();
+  const restore = useMutation({
+    mutationFn: (deleted: DeletedRecords) => records.restoreRecords(deleted),
+  });
+  return useMutation({
+    mutationFn: async ({ collection, id }: { collection: LogCollection; id: string }) => {
+      const deleted = await records.deleteRecord(collection, id);
+      const undoAction = { label: 'Undo', onPress: () => restore.mutate(deleted) };
+      showToast(`${LOG_KINDS[collection].label} deleted`, undoAction);
+    },
+  }).mutate;
+}

@@ -1,0 +1,3 @@
+export { NoteField, noteSchema } from './NoteField';
+export * from './scales';
+export { StoolFormField } from './StoolFormField';
