@@ -51,8 +51,9 @@ def find_glyph_boxes(ink: MatLike) -> FloatArray:
     stats = label_components(ink)[1][1:]
     _, _, widths, heights, areas = stats.T
     sizes = np.maximum(widths, heights)
-    is_dot = areas > 0.65 * sizes**2
-    is_glyph = (sizes >= MIN_GLYPH_PIXELS) & (areas >= 2.5 * MIN_GLYPH_PIXELS) & ~is_dot
+    # The dots of leaders can outnumber the letters, so solid shapes do not set the median size.
+    is_solid = areas > 0.66 * widths * heights
+    is_glyph = (sizes >= MIN_GLYPH_PIXELS) & (areas >= 2.5 * MIN_GLYPH_PIXELS) & ~is_solid
     if is_glyph.any():
         median_size = np.median(sizes[is_glyph])
         is_glyph = (sizes > 0.6 * median_size) & (sizes < 2.5 * median_size)
@@ -77,7 +78,7 @@ def erase_leaders(ink: MatLike, glyph_height: float) -> MatLike:
         return cv2.morphologyEx(mask, operation, np.ones(shape))
 
     # Closing the horizontal gaps turns text into tall bars and leaders into thin ones.
-    bars = apply_morphology((ink > INK_THRESHOLD / 2).astype(np.uint8), cv2.MORPH_CLOSE, 1.1, 0)
+    bars = apply_morphology((ink > INK_THRESHOLD / 3).astype(np.uint8), cv2.MORPH_CLOSE, 1.1, 0)
     thin_bars = apply_morphology(bars, cv2.MORPH_TOPHAT, 0, 0.55)
     leaders = apply_morphology(thin_bars, cv2.MORPH_OPEN, 3.5, 0)
     return np.where(cv2.dilate(leaders, np.ones((7, 1))), 0, ink)

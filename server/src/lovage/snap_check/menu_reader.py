@@ -5,10 +5,9 @@ from cv2.typing import MatLike
 
 from lovage.snap_check.menu_parser import Dish, parse_menu
 from lovage.snap_check.menu_text import count_letters
-from lovage.snap_check.ocr import Word, recognize_words
+from lovage.snap_check.ocr import LEGIBLE_CONFIDENCE, Word, recognize_words
 from lovage.snap_check.page import is_probably_upside_down, rectify_page
 
-LEGIBLE_CONFIDENCE = 85
 # Text that is upside down stays below this legibility.
 UPRIGHT_LEGIBILITY = 0.4
 MIN_LEGIBILITY = 0.2

@@ -3,14 +3,20 @@
 import re
 import unicodedata
 
+SEPARATORS = frozenset("-–—~|:/·•")
 PRICE_PATTERN = re.compile(
     r"\W*(?:[$£€]\s?\d[\d.,/]*|[S§]?\d{1,3}[.,]\d{1,2}[$£€]?|\d{1,4}(?:/\d+)*[$£€]?|M/?P)[.\-]*"
 )
 NOTICE_PATTERN = re.compile(
     r"allerg|intoleran|gratuity|service charge|undercooked|food.?borne?|\bplease\b|\bprices\b"
+    r"|specials board|\b(?:mon|tues|wednes|thurs|fri)day\b|follow us|thank you"
+    r"|vegetarian.*(?:vegan|gluten)|^\d+ .*\b(?:street|road|avenue|st|rd|ave|blvd)\b"
     r"|www\.|\.com\b|\.co\.|\w@\w|\d{3}\W\d{4}|\d ?[ap]\.?m\b|\bper (?:person|couple)\b"
-    r"|\b(?:est|since)\W+\d{4}|^(?:all|each) \w+ (?:with|are|come|served)\b",
+    r"|\b(?:est|since)\W+\d{4}",
     re.IGNORECASE,
+)
+SECTION_NOTE_PATTERN = re.compile(
+    r"(?:all|each) (?:\w+ ){0,3}(?:served|comes?|includes?)\b", re.IGNORECASE
 )
 DIETARY_LABEL_PATTERN = re.compile(r"(?:\W*\b(?:v|vg|ve|vgn|gf|gfo|df|nf)\b\W*)+", re.IGNORECASE)
 CONNECTOR_PATTERN = re.compile(r"&|\+|w/|with|and|or|in|on|of|over|an?|the|to", re.IGNORECASE)
@@ -36,6 +42,10 @@ def is_price(text: str) -> bool:
 
 def is_notice(text: str) -> bool:
     return bool(NOTICE_PATTERN.search(text))
+
+
+def is_section_note(text: str) -> bool:
+    return bool(SECTION_NOTE_PATTERN.match(text))
 
 
 def is_heading(text: str) -> bool:

@@ -10,6 +10,7 @@ import numpy as np
 from cv2.typing import MatLike
 
 from lovage.snap_check.errors import AnalysisUnavailableError
+from lovage.snap_check.ink import INK_THRESHOLD
 
 TIMEOUT_SECONDS = 20
 # Automatic layout and sparse text. Each finds words that the other misses.
@@ -17,6 +18,7 @@ PAGE_SEGMENTATION_MODES = (3, 11)
 # Sauvola thresholding, and no retry of unclear lines inverted, as the page is dark on white.
 TESSERACT_OPTIONS = "--dpi 200 -c thresholding_method=2 -c tessedit_do_invert=0"
 STRIP_OVERLAP_PIXELS = 40
+LEGIBLE_CONFIDENCE = 85
 
 
 @dataclass(frozen=True)
@@ -57,18 +59,29 @@ def measure_stroke_width(ink: MatLike) -> float:
     return float(2 * coverage.sum() / max(perimeter, 1) * darkness)
 
 
+def find_text_rows(ink: MatLike) -> range:
+    """Return the run of rows with the most ink. Tesseract's boxes often include adjacent lines."""
+    row_sums = (ink > INK_THRESHOLD).sum(axis=1)
+    if not row_sums.any():
+        return range(len(ink))
+    run_labels = (row_sums == 0).cumsum()
+    run_label = np.bincount(run_labels, weights=row_sums).argmax()
+    rows = np.flatnonzero((run_labels == run_label) & (row_sums > 0))
+    return range(rows[0], rows[-1] + 1)
+
+
 def parse_words(tsv: str, page: MatLike, top_offset: int) -> list[Word]:
     words = []
     for row in tsv.splitlines()[1:]:
         *box, confidence, text = row.split("\t")[6:]
-        if text.strip():
-            left, top, width, height = map(int, box)
-            top += top_offset
-            right, bottom = left + width, top + height
-            stroke_width = measure_stroke_width(page[top:bottom, left:right])
-            words.append(
-                Word(text.strip(), left, top, right, bottom, float(confidence), stroke_width)
-            )
+        if not text.strip():
+            continue
+        left, top, width, height = map(int, box)
+        top, right = top + top_offset, left + width
+        rows = find_text_rows(page[top : top + height, left:right])
+        top, bottom = top + rows.start, top + rows.stop
+        stroke_width = measure_stroke_width(page[top:bottom, left:right])
+        words.append(Word(text.strip(), left, top, right, bottom, float(confidence), stroke_width))
     return words
 
 

@@ -1,19 +1,14 @@
-"""Grouping of words into lines that stay within one column.
+"""Lines of text, with their prices and their neighbours."""
 
-Tesseract's own lines often run across columns, so only its word boxes are used.
-"""
-
-import re
 from collections.abc import Sequence
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 from statistics import median
 
-from lovage.snap_check.menu_text import DIETARY_LABEL_PATTERN, count_letters, is_price
+from lovage.snap_check.menu_text import DIETARY_LABEL_PATTERN, SEPARATORS, count_letters, is_price
 from lovage.snap_check.ocr import Word
-from lovage.snap_check.text_style import TextStyle, estimate_font_size, join_words, measure_style
+from lovage.snap_check.text_style import TextStyle, join_words, measure_style
+from lovage.snap_check.word_groups import get_center_y, group_words
 
-SEPARATORS = frozenset("-–—~|:/·•")
-MAX_WORD_GAP_EMS = 1.05
 MAX_LINE_PITCH_EMS = 3.2
 MIN_LINE_CONFIDENCE = 45
 
@@ -28,65 +23,10 @@ class Line:
     right: int
     center_y: float
     has_price: bool
+    # The nearest line to the left in the same row.
+    previous: "Line | None" = None
     above: "Line | None" = None
     below: "Line | None" = None
-
-
-def get_center_y(word: Word) -> float:
-    return (word.top + word.bottom) / 2
-
-
-def split_at_leader(word: Word) -> list[Word]:
-    """Split a token such as "Soup....$6", dividing its box in proportion."""
-    character_width = (word.right - word.left) / len(word.text)
-    text = re.sub(r"[._…]{2,}|…|_", lambda leader: " " * len(leader[0]), word.text)
-    return [
-        replace(
-            word,
-            text=match[0],
-            left=word.left + round(match.start() * character_width),
-            right=word.left + round(match.end() * character_width),
-        )
-        for match in re.finditer(r"\S+", text)
-    ]
-
-
-def is_noise(word: Word) -> bool:
-    """Return whether `word` is a misread bullet, icon or speck."""
-    if word.text in SEPARATORS or is_price(word.text):
-        return False
-    if not re.search(r"[\w&]", word.text):
-        return True
-    return len(word.text) <= 2 and word.confidence < 70
-
-
-def is_next_word(words: Sequence[Word], word: Word) -> bool:
-    # The box of a separator or a short word is too small to locate the line.
-    anchor = next((other for other in reversed(words) if len(other.text) > 2), words[-1])
-    height = max(anchor.bottom - anchor.top, word.bottom - word.top)
-    if abs(get_center_y(anchor) - get_center_y(word)) > 0.45 * height:
-        return False
-    font_sizes = [estimate_font_size(other) for other in [*words[-4:], word] if len(other.text) > 1]
-    if word.left - words[-1].right > MAX_WORD_GAP_EMS * median(font_sizes or [height]):
-        return False
-    # A capital letter after a price starts the next column.
-    return not (len(words) > 1 and is_price(words[-1].text) and word.text[0].isupper())
-
-
-def group_words(words: Sequence[Word]) -> list[list[Word]]:
-    groups: list[list[Word]] = []
-    for word in sorted(words, key=lambda word: (word.left, word.top, word.text)):
-        height = word.bottom - word.top
-        candidates = [
-            group
-            for group in groups
-            if abs(group[-1].top - word.top) < 30 + height and is_next_word(group, word)
-        ]
-        if candidates:
-            min(candidates, key=lambda group: abs(group[-1].bottom - word.bottom)).append(word)
-        else:
-            groups.append([word])
-    return groups
 
 
 def build_line(group: Sequence[Word]) -> Line | None:
@@ -111,21 +51,21 @@ def build_line(group: Sequence[Word]) -> Line | None:
     )
 
 
-def attach_price(price: Word, lines: Sequence[Line]) -> None:
-    """Mark the nearest line to the left of a right-aligned `price`."""
+def find_line_before(word: Word, lines: Sequence[Line]) -> Line | None:
+    """Return the nearest line to the left of `word` in its row."""
     row = [
         line
         for line in lines
-        if line.right <= price.left
-        and abs(line.center_y - get_center_y(price)) < 0.6 * line.style.font_size
+        if line.left < word.left
+        and abs(line.center_y - get_center_y(word)) < 0.6 * line.style.font_size
     ]
-    if row:
-        max(row, key=lambda line: line.right).has_price = True
+    return max(row, key=lambda line: line.right, default=None)
 
 
 def link_lines(lines: Sequence[Line]) -> None:
-    """Set each line's neighbours in its column. `lines` is sorted from top to bottom."""
+    """Set each line's neighbours. `lines` is sorted from top to bottom."""
     for index, line in enumerate(lines):
+        line.previous = find_line_before(line.words[0], lines)
         for other in reversed(lines[:index]):
             font_size = max(line.style.font_size, other.style.font_size)
             pitch = (line.center_y - other.center_y) / font_size
@@ -140,16 +80,16 @@ def link_lines(lines: Sequence[Line]) -> None:
 
 def build_lines(words: Sequence[Word]) -> list[Line]:
     """Return the linked lines that `words` form, from top to bottom."""
-    tokens = [token for word in words for token in split_at_leader(word) if not is_noise(token)]
     lines: list[Line] = []
     prices: list[Word] = []
-    for group in group_words(tokens):
+    for group in group_words(words):
         if line := build_line(group):
             lines.append(line)
         else:
             prices += [word for word in group if is_price(word.text) and word.confidence > 30]
     for price in prices:
-        attach_price(price, lines)
+        if line := find_line_before(price, lines):
+            line.has_price = True
     lines.sort(key=lambda line: (line.center_y, line.left))
     link_lines(lines)
     return lines
