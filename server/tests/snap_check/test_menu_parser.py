@@ -159,3 +159,9 @@ def test_large_unpriced_line_is_a_heading():
 
 def test_priced_dish_that_the_catalog_lacks_is_kept():
     assert list_names(create_rows("Chef's special 21")) == ["Chef's special"]
+
+
+def test_priced_dish_that_is_worded_like_a_heading_is_kept():
+    words = create_rows("VEGAN BREAKFAST 11", "beans, mushrooms, toast")
+
+    assert list_names(words) == ["Vegan breakfast"]

@@ -1,7 +1,7 @@
 """Classification of a menu's lines as dish names, headings or body text."""
 
 import math
-from collections.abc import Sequence
+from collections.abc import Container, Sequence
 from statistics import fmean, median
 
 from lovage.foods.catalog import load_catalog
@@ -143,6 +143,10 @@ def find_titles(lines: Sequence[Line]) -> dict[Line, list[Word]]:
     return titles
 
 
+def has_description(line: Line, titles: Container[Line]) -> bool:
+    return line.below is not None and line.below not in titles
+
+
 def is_set_as_heading(
     line: Line, neighbors: Sequence[Line], titles: dict[Line, list[Word]]
 ) -> bool:
@@ -150,13 +154,19 @@ def is_set_as_heading(
     if line.has_price or not neighbors:
         return False
     name_size = median(measure_style(titles[other]).font_size for other in neighbors)
-    has_description = line.below is not None and line.below not in titles
-    return measure_style(titles[line]).font_size > (1.6 if has_description else 1.25) * name_size
+    min_size_ratio = 1.6 if has_description(line, titles) else 1.25
+    return measure_style(titles[line]).font_size > min_size_ratio * name_size
 
 
 def find_headings(titles: dict[Line, list[Word]]) -> set[Line]:
     """Return the `titles` that name a section or the restaurant."""
-    headings = {line for line, words in titles.items() if menu_text.is_heading(join_words(words))}
+    headings = {
+        line
+        for line, words in titles.items()
+        if menu_text.is_heading(join_words(words))
+        # A dish can be worded like a heading: "Vegan breakfast".
+        and not (line.has_price and has_description(line, titles))
+    }
     names = [line for line in titles if line not in headings]
     for line in names:
         neighbors = find_nearest_lines(line, names)

@@ -24,16 +24,12 @@ class Dish:
 
 def is_dish(paragraph: Paragraph, is_described_menu: bool) -> bool:
     name = join_words(paragraph.name_words)
-    if (
-        menu_text.is_heading(name)
-        or menu_text.is_section_note(name)
-        or menu_text.has_description_start(name)
-    ):
+    if menu_text.is_section_note(name) or menu_text.has_description_start(name):
         return False
     has_food = bool(find_mentions(paragraph.text))
     if has_food and paragraph.has_price:
         return True
-    if menu_text.is_notice(name):
+    if menu_text.is_heading(name) or menu_text.is_notice(name):
         return False
     if not paragraph.has_title:
         # Where dishes have descriptions, this is the rest of one whose name is out of the frame.

@@ -5,7 +5,12 @@ from dataclasses import dataclass
 
 from lovage.foods.mentions import find_mentions
 from lovage.snap_check import menu_text
-from lovage.snap_check.dish_names import find_headings, find_name_words, find_titles
+from lovage.snap_check.dish_names import (
+    find_headings,
+    find_name_words,
+    find_titles,
+    has_description,
+)
 from lovage.snap_check.ocr import Word
 from lovage.snap_check.text_lines import Line
 from lovage.snap_check.text_style import compare_emphasis, measure_style
@@ -60,8 +65,7 @@ def is_wrapped_name(paragraph: Paragraph, line: Line, titles: Container[Line]) -
     return (
         line in titles
         and (paragraph.has_price or line.has_price)
-        and line.below is not None
-        and line.below not in titles
+        and has_description(line, titles)
         and measure_pitch_ems(paragraph, line) < MAX_WRAPPED_NAME_PITCH_EMS
     )
 

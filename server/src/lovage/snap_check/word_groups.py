@@ -68,10 +68,7 @@ def join_adjacent_words(words: Sequence[Word], max_gap_ems: float) -> list[list[
     for word in sorted(words, key=lambda word: (word.left, word.top, word.text)):
         max_offset = 30 + word.bottom - word.top
         nearby_groups = [group for group in groups if abs(group[-1].top - word.top) < max_offset]
-        candidates = [
-            group
-            for group in nearby_groups if is_next_word(group, word, max_gap_ems)
-        ]
+        candidates = [group for group in nearby_groups if is_next_word(group, word, max_gap_ems)]
         if candidates:
             min(candidates, key=lambda group: abs(group[-1].bottom - word.bottom)).append(word)
         else:
