@@ -56,6 +56,19 @@ def test_exact_match_ranks_above_larger_partial_match(user):
     assert list_field(user, "york", "name") == ["York", "New York City"]
 
 
+def test_phrase_match_ranks_above_larger_scattered_match(user, store_localities):
+    store_localities(
+        [
+            PlaceRecord(
+                "Buffalo", 42.9, -78.9, "New York", population=250_000, aliases=["New Amsterdam"]
+            ),
+            PlaceRecord("West New York", 40.8, -74, "New Jersey", population=50_000),
+        ]
+    )
+
+    assert list_field(user, "new york", "name") == ["New York City", "West New York", "Buffalo"]
+
+
 def test_namesakes_are_ordered_by_population(user):
     assert list_field(user, "paris", "country") == ["France", "United States"]
 

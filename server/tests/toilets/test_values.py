@@ -61,7 +61,12 @@ def test_hours_with_closed_period_do_not_mean_closed(text):
 
 @pytest.mark.parametrize(
     ("text", "expected"),
-    [("OPEN: 24 hours", "24 hours"), ("Mon\t9-5 \r\nTue 9-1\n", "Mon 9-5; Tue 9-1"), ("n/a", None)],
+    [
+        ("OPEN: 24 hours", "24 hours"),
+        ("Mon\t9-5 \r\nTue 9-1\n", "Mon 9-5; Tue 9-1"),
+        ("n/a", None),
+        ('[["09:00", "17:00"]]', None),
+    ],
 )
 def test_parse_hours(text, expected):
     assert values.parse_hours(text) == expected

@@ -12,6 +12,8 @@ MIN_PREFIX_LENGTH = 2
 # A match on an alias or a later word outranks one on the start of a name only when its
 # population is 20 times larger: "cologne" finds Köln first, and "york" finds York.
 INDIRECT_MATCH_WEIGHT = 0.05
+# For words that match separately, such as one in an alias and another in the region.
+SCATTERED_MATCH_WEIGHT = 0.001
 # A toilet has no population, and ranks like the smallest localities.
 MIN_RANKING_POPULATION = 1000
 # Rows fetched for each result, so that enough remain after remove_duplicates.
@@ -65,7 +67,12 @@ def find_places(query: str, limit: int) -> list[Place]:
         # The name followed by its context, as in "paris texas".
         literal(search_text).startswith(Place.search_name + " "),
     )
-    weight = case((is_direct_match, 1.0), else_=INDIRECT_MATCH_WEIGHT)
+    is_phrase_match = (Place.search_name + Place.search_aliases).contains(search_text)
+    weight = case(
+        (is_direct_match, 1.0),
+        (is_phrase_match, INDIRECT_MATCH_WEIGHT),
+        else_=SCATTERED_MATCH_WEIGHT,
+    )
     tsquery = func.to_tsquery("simple", build_tsquery(search_text))
     places = db.session.scalars(
         select(Place)

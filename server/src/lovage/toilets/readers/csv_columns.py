@@ -37,6 +37,13 @@ COLUMN_NAMES = {
     " operational active",
     "closed": "closed isclosed temporarilyclosed outofservice",
 }
+# For a field with none of its names, a longer name that contains one of these, as in "geo_lat".
+COLUMN_KEYWORD_PATTERNS = {
+    "lat": re.compile(r"latitude|\blat\b"),
+    "lng": re.compile(r"longitude|\b(lng|lon)\b|\blong$"),
+    "accessibility": re.compile(r"wheel ?(chair|access)|rollstuhl|\bpmr\b"),
+    "status": re.compile(r"(status|statut)$"),
+}
 POSITION_FIELD_SETS = [{"lat", "lng"}, {"point"}, {"lng_lat"}, {"x", "y"}]
 # Units and reference systems, as in "Latitude (deg)" and "lat_wgs84".
 QUALIFIER_PATTERN = re.compile(r"\([^()]*\)|\[[^\[\]]*\]|wgs.?84", re.IGNORECASE)
@@ -46,12 +53,19 @@ ColumnIndexes = dict[str, list[int]]
 
 def match_columns(header: Sequence[str]) -> ColumnIndexes:
     """Return the indexes in `header` of each field that it has, in order of preference."""
-    keys = [normalize_text(QUALIFIER_PATTERN.sub("", name)).replace(" ", "") for name in header]
-    return {
+    titles = [normalize_text(QUALIFIER_PATTERN.sub("", name)) for name in header]
+    keys = [title.replace(" ", "") for title in titles]
+    columns = {
         field: indexes
         for field, names in COLUMN_NAMES.items()
         if (indexes := [keys.index(name) for name in names.split() if name in keys])
     }
+    for index, title in enumerate(titles):
+        fields = [field for field, regex in COLUMN_KEYWORD_PATTERNS.items() if regex.search(title)]
+        # A name with two keywords, such as "lat_lng", is neither field.
+        if len(fields) == 1:
+            columns.setdefault(fields[0], [index])
+    return columns
 
 
 def has_position_columns(columns: ColumnIndexes) -> bool:

@@ -68,6 +68,9 @@ def parse_name(value: str) -> str | None:
 
 
 def parse_hours(value: str) -> str | None:
+    # JSON has no general display form.
+    if value.lstrip().startswith(("[", "{")):
+        return None
     lines = re.sub(r"(?i)^\s*open:", "", value).splitlines()
     return clean_text("; ".join(line.strip() for line in lines if line.strip()), MAX_HOURS_LENGTH)
 
