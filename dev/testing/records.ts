@@ -54,6 +54,7 @@ function buildDefaults(): { [Name in CollectionName]: Draft<Name> } {
       verdict: null,
       summary: null,
       completedAt: null,
+      addedToPlaybookAt: null,
     },
     'experiment-days': {
       experimentId: randomUUID(),

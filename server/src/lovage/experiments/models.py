@@ -31,6 +31,7 @@ class Experiment(Record):
     verdict: Mapped[Verdict | None] = mapped_column(Text)
     summary: Mapped[str | None]
     completed_at: Mapped[datetime | None]
+    added_to_playbook_at: Mapped[datetime | None]
 
 
 class ExperimentDay(Record):

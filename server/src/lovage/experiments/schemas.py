@@ -8,7 +8,7 @@ from pydantic import AfterValidator, Field
 
 from lovage.journal.schemas import StoolForm
 from lovage.records.schemas import RecordInput, RecordOutput
-from lovage.schemas import LocalDate, Name, Note
+from lovage.schemas import LocalDate, Name, Note, Timestamp
 
 ExperimentState = Literal["active", "completed", "abandoned", "inconclusive"]
 Verdict = Literal["trigger", "tolerated", "unclear"]
@@ -28,6 +28,7 @@ class ExperimentInput(RecordInput):
     start_date: LocalDate
     time_zone: Annotated[Name, AfterValidator(validate_time_zone)]
     state: ExperimentState = "active"
+    added_to_playbook_at: Timestamp | None = None
 
 
 class Experiment(ExperimentInput, RecordOutput):

@@ -1,0 +1,41 @@
+// The days and phases of an experiment. schedule.py has the same rules.
+import type { Experiment, ExperimentDay } from '@/api';
+import { countDaysBetween, getLocalDate, type LocalDate } from '@/time/localDate';
+
+export type Phase = ExperimentDay['phase'];
+
+export const DAY_COUNT = 7;
+export const DAY_INDEXES = [1, 2, 3, 4, 5, 6, 7];
+
+export function getPhase(dayIndex: number): Phase {
+  if (dayIndex <= 3) return 'eliminate';
+  return dayIndex <= 5 ? 'reintroduce' : 'observe';
+}
+
+// Constructing a formatter costs far more than using one.
+const formatterByTimeZone: Record<string, Intl.DateTimeFormat> = {};
+
+/** Formats numeric fields only: Hermes does not reliably support `timeZoneName: 'longOffset'`. */
+function getDateInTimeZone(time: Date, timeZone: string): LocalDate {
+  try {
+    formatterByTimeZone[timeZone] ??= new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+    });
+  } catch {
+    // Another phone may have used a zone name that this phone's system does not list.
+    return getLocalDate(time);
+  }
+  const [month, day, year] = formatterByTimeZone[timeZone].format(time).split('/');
+  return `${year}-${month}-${day}`;
+}
+
+/** Counts in the experiment's time zone: below 1 before it starts, and above 7 after it ends. */
+export function getDayIndex(
+  { startDate, timeZone }: Pick<Experiment, 'startDate' | 'timeZone'>,
+  now: Date,
+): number {
+  return countDaysBetween(startDate, getDateInTimeZone(now, timeZone)) + 1;
+}
