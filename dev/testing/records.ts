@@ -65,7 +65,7 @@ function buildDefaults(): { [Name in CollectionName]: Draft<Name> } {
       adhered: true,
       note: null,
     },
-    'risk-scores': { date: today, score: 20, band: 'low', reasons: [] },
+    'risk-scores': { date: today, score: 20, band: 'low', reasons: [], terms: [] },
     'fodmap-checks': { createdAt: now, kind: 'menu', photoKey: 'photo', items: [] },
     'flare-support-messages': {
       flareId: randomUUID(),

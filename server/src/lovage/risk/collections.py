@@ -7,6 +7,6 @@ RISK_SCORES = Collection(
     schemas.RiskScoreInput,
     schemas.RiskScore,
     # Between two phones, the first stored score of a day wins.
-    immutable_fields=frozenset({"date", "score", "band", "reasons"}),
+    immutable_fields=frozenset({"date", "score", "band", "reasons", "terms"}),
     conflict_message="this date already has a risk score with another id",
 )

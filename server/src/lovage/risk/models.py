@@ -1,4 +1,5 @@
 import datetime
+from typing import Any
 
 from sqlalchemy import Text, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
@@ -21,3 +22,4 @@ class RiskScore(Record):
     score: Mapped[int]
     band: Mapped[RiskBand] = mapped_column(Text)
     reasons: Mapped[list[str]]
+    terms: Mapped[list[dict[str, Any]]]
