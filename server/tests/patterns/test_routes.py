@@ -36,6 +36,15 @@ def test_analysis_needs_a_subscription(user):
     assert user.post("/analysis/patterns", json={}).status_code == 403
 
 
+def test_analysis_is_limited_to_30_requests_per_hour(subscriber, create_app_variant):
+    client = create_app_variant(RATELIMIT_ENABLED=True).test_client()
+    headers = {"Authorization": f"Bearer {subscriber.token}"}
+
+    responses = [client.post("/analysis/patterns", headers=headers) for _ in range(31)]
+
+    assert [response.status_code for response in responses] == [200] * 30 + [429]
+
+
 def test_empty_account_lists_what_is_missing(subscriber):
     missing_data = request_analysis(subscriber)["missingData"]
 

@@ -11,10 +11,11 @@ from lovage.schemas import FodmapGroup
 
 # Roughly the probability of being one person's trigger, before their diary is read.
 GROUP_PRIOR = 0.2
-TAG_PRIOR = 0.02
-TYPICAL_FOOD_PRIOR = 0.04
-FODMAP_OR_TAGGED_FOOD_PRIOR = 0.01
-UNKNOWN_FOOD_PRIOR = 0.01
+# The catalog's first example of a group or tag, or its test food.
+TYPICAL_FOOD_PRIOR = 0.06
+TAG_PRIOR = 0.015
+FODMAP_OR_TAGGED_FOOD_PRIOR = 0.008
+UNKNOWN_FOOD_PRIOR = 0.008
 OTHER_FOOD_PRIOR = 0.005
 DISH_PRIOR = 0.002
 
@@ -37,10 +38,6 @@ class Candidate:
     def inline_label(self) -> str:
         """The label within a sentence, where only an acronym keeps its capitals."""
         return self.label if self.label.isupper() else self.label.lower()
-
-    def is_related(self, other: "Candidate") -> bool:
-        """Return whether one includes the other, as fructans include onion."""
-        return self.key in (other.key, *other.broader_keys) or other.key in self.broader_keys
 
 
 def resolve_key(name: str) -> str:

@@ -8,10 +8,8 @@ POSSIBLE_PROBABILITY = 0.6
 LIKELY_PROBABILITY = 0.9
 
 
-def classify_confidence(probability: float) -> Confidence | None:
-    if probability >= LIKELY_PROBABILITY:
-        return "likely"
-    return "possible" if probability >= POSSIBLE_PROBABILITY else None
+def classify_confidence(probability: float) -> Confidence:
+    return "likely" if probability >= LIKELY_PROBABILITY else "possible"
 
 
 def has_higher_flare_share(counts: FlareCounts, other: FlareCounts) -> bool:

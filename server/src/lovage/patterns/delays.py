@@ -6,7 +6,7 @@ from functools import cache
 
 import numpy as np
 
-from lovage.patterns.arrays import FloatArray
+from lovage.patterns.arrays import FloatArray, IntArray
 from lovage.patterns.schemas import DelayRange
 from lovage.patterns.timeline import BIN_DURATION, BINS_PER_DAY, BINS_PER_HOUR
 
@@ -14,8 +14,7 @@ from lovage.patterns.timeline import BIN_DURATION, BINS_PER_DAY, BINS_PER_HOUR
 DELAY_WEIGHTS = {1.3: 1, 2: 3, 3: 5, 4.5: 5, 6.5: 5, 9.5: 5, 14: 4, 21: 1, 32: 0.5}
 # The standard deviation of the delay's logarithm, from one meal to the next.
 DELAY_LOG_SIGMA = 0.45
-# A range of this many standard deviations either side holds 80% of the delays.
-USUAL_RANGE_Z_SCORE = 1.28
+USUAL_RANGE_QUANTILES = (0.1, 0.9)
 MAX_USUAL_DELAY_HOURS = 48
 MAX_LAG = timedelta(hours=72)
 LAG_BIN_COUNT = MAX_LAG // BIN_DURATION
@@ -23,7 +22,7 @@ LAG_BIN_COUNT = MAX_LAG // BIN_DURATION
 # Most flares that begin during sleep are logged on waking.
 NIGHT_DEFERRAL_SHARE = 0.7
 SLEEP_END_HOUR = 6
-WAKING_HOUR_COUNT = 3
+WAKING_HOUR_COUNT = 2
 
 
 def compute_lag_probabilities(median_hours: float) -> FloatArray:
@@ -54,9 +53,12 @@ def build_delay_kernels() -> FloatArray:
     return np.array([defer_night_flares(probabilities, index) for index in range(BINS_PER_DAY)])
 
 
-def compute_delay_range(median_hours: float) -> DelayRange:
-    factor = math.exp(USUAL_RANGE_Z_SCORE * DELAY_LOG_SIGMA)
+def compute_delay_range(median_hours: float, meal_time_of_day_bins: IntArray) -> DelayRange:
+    """Return the usual lags after meals at those times. A late meal's flare waits for morning."""
+    delay_index = np.abs(np.array(list(DELAY_WEIGHTS)) - median_hours).argmin()
+    probabilities = build_delay_kernels()[meal_time_of_day_bins, delay_index].mean(axis=0)
+    min_lag, max_lag = probabilities.cumsum().searchsorted(USUAL_RANGE_QUANTILES)
     return DelayRange(
-        min_hours=max(1, round(median_hours / factor)),
-        max_hours=min(MAX_USUAL_DELAY_HOURS, math.ceil(median_hours * factor)),
+        min_hours=math.floor(min_lag / BINS_PER_HOUR),
+        max_hours=min(MAX_USUAL_DELAY_HOURS, math.ceil(max_lag / BINS_PER_HOUR)),
     )

@@ -3,7 +3,7 @@
 from collections import Counter
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
-from functools import cache
+from functools import cache, cached_property
 from typing import NamedTuple
 
 import numpy as np
@@ -13,13 +13,15 @@ from lovage.foods.contents import resolve_contents
 from lovage.foods.trigger_matching import contains_trigger, find_trigger_key
 from lovage.foods.words import normalize_phrase
 from lovage.journal.models import Meal
-from lovage.patterns.arrays import FloatArray
+from lovage.patterns.arrays import BoolArray, FloatArray
 from lovage.patterns.candidates import Candidate, build_candidate, resolve_key
 
-# A stated ingredient is a dose of 1. A usual ingredient is less certain when the user listed
-# the ingredients and left it out.
-UNLISTED_INGREDIENT_DOSE = 0.15
+# A food in a meal is a dose of 1. The dose is uncertain when the meal's name implies the food
+# but its ingredient list suggests otherwise.
+UNCERTAIN_DOSE = 0.1
 MODERATE_FODMAP_DOSE = 0.4
+# A list this long is taken as the recipe, and a shorter one as additions to the usual recipe.
+MIN_RECIPE_INGREDIENT_COUNT = 3
 MIN_MEAL_COUNT = 3
 # Bounds time and memory. The least eaten candidates are dropped first.
 MAX_CANDIDATE_COUNT = 300
@@ -34,6 +36,15 @@ class Exposures:
     doses: FloatArray  # [candidate, meal], from 0 to 1
     # The foods that the user logged by name and in their ordinary form.
     stated_keys: frozenset[str]
+
+    @cached_property
+    def is_exposed(self) -> BoolArray:
+        return self.doses > UNCERTAIN_DOSE
+
+    @cached_property
+    def is_unexposed(self) -> BoolArray:
+        """A meal with an uncertain dose is neither exposed nor unexposed."""
+        return self.doses <= 0
 
 
 class Dose(NamedTuple):
@@ -58,13 +69,23 @@ def list_food_doses(food: Food, amount: float, is_stated: bool) -> Iterator[Dose
         yield Dose(group, amount * (1 if food.level == "high" else MODERATE_FODMAP_DOSE))
 
 
+def has_specific_form(food: Food, listed_foods: Sequence[Food]) -> bool:
+    """Return whether the list refines `food`, as "rice noodles" does the name "Prawn noodles"."""
+    return food not in listed_foods and any(
+        other.name.endswith(f" {food.name}") or food.name in other.sources + other.replaces
+        for other in listed_foods
+    )
+
+
 def list_meal_doses(text: MealText, custom_names: Sequence[str]) -> list[Dose]:
     """A candidate may have several doses, one from each food that carries it."""
     contents = resolve_contents(*text)
-    usual_amount = UNLISTED_INGREDIENT_DOSE if text.ingredients else 1
+    listed_foods = list(filter(None, map(load_catalog().find_food, text.ingredients)))
+    usual_amount = UNCERTAIN_DOSE if len(text.ingredients) >= MIN_RECIPE_INGREDIENT_COUNT else 1
     doses: list[Dose] = []
     for food in contents.stated_foods:
-        doses += list_food_doses(food, 1, is_stated=True)
+        amount = UNCERTAIN_DOSE if has_specific_form(food, listed_foods) else 1
+        doses += list_food_doses(food, amount, is_stated=amount == 1)
     for food in contents.usual_foods:
         doses += list_food_doses(food, usual_amount, is_stated=False)
 

@@ -1,6 +1,10 @@
 """Describing a link with counts, meals and a proposed status."""
 
-from lovage.patterns.confidence import classify_confidence, has_higher_flare_share
+from lovage.patterns.confidence import (
+    POSSIBLE_PROBABILITY,
+    classify_confidence,
+    has_higher_flare_share,
+)
 from lovage.patterns.diary import Diary
 from lovage.patterns.links import Link
 from lovage.patterns.outcomes import count_flares, list_outcomes, select_known_outcomes
@@ -21,20 +25,19 @@ def format_evidence(link: Link, exposed: FlareCounts, unexposed: FlareCounts) ->
 
 def build_finding(link: Link, diary: Diary, playbook: Playbook) -> PatternFinding | None:
     """Return None unless both the model and the plain counts support `link`."""
-    confidence = classify_confidence(link.probability)
-    if confidence is None or link.is_routine:
+    if link.probability < POSSIBLE_PROBABILITY or link.is_routine:
         return None
     outcomes = list_outcomes(diary, link.delay)
     exposed_meals = select_known_outcomes(outcomes, link.is_exposed)
     exposed = count_flares(exposed_meals)
-    unexposed = count_flares(select_known_outcomes(outcomes, ~link.is_exposed))
+    unexposed = count_flares(select_known_outcomes(outcomes, link.is_unexposed))
     if exposed.flare_count < MIN_FLARE_COUNT or not has_higher_flare_share(exposed, unexposed):
         return None
 
     is_avoided = playbook.get_status(link.candidate.key) in ("suspected", "confirmed")
     return PatternFinding(
         **dict(playbook.build_subject(link.candidate)),
-        confidence=confidence,
+        confidence=classify_confidence(link.probability),
         proposed_status=None if is_avoided else "suspected",
         exposed=exposed,
         unexposed=unexposed,

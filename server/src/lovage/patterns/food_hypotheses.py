@@ -11,7 +11,7 @@ from lovage.patterns.sampler import HypothesisTable
 from lovage.patterns.timeline import BINS_PER_DAY, Timeline
 
 # Flares per meal that contains the candidate -> prior weight.
-STRENGTH_WEIGHTS = {0.2: 1, 0.4: 3, 0.7: 2}
+STRENGTH_WEIGHTS = {0.3: 2, 0.5: 3, 0.8: 1}
 # Unlogged meals per logged meal, on a logged date.
 UNLOGGED_MEAL_RATIO = 0.15
 
@@ -44,7 +44,7 @@ def compute_unit_rates(timeline: Timeline, doses: FloatArray) -> FloatArray:
     """Return the rate at each flare for a strength of 1, as [flare, candidate, delay]."""
     kernels = build_delay_kernels()
     lags = np.arange(LAG_BIN_COUNT)
-    rates = np.empty((len(timeline.flare_bins), len(doses), len(DELAY_WEIGHTS)))
+    rates = np.empty((len(timeline.flare_bins), len(doses), len(DELAY_WEIGHTS)), dtype=np.float32)
     for index, flare_bin in enumerate(timeline.flare_bins):
         dose_bins = flare_bin - lags
         rates[index] = doses[:, dose_bins] @ kernels[timeline.time_of_day_bins[dose_bins], :, lags]
@@ -66,13 +66,13 @@ def build_food_hypotheses(
 ) -> tuple[list[FoodHypothesis | None], HypothesisTable]:
     """Return every combination of candidate, delay and strength, after None for "no trigger"."""
     doses = estimate_doses(timeline, exposures)
-    strengths = np.array(list(STRENGTH_WEIGHTS))
+    strengths = np.array(list(STRENGTH_WEIGHTS), dtype=np.float32)
     weights = np.outer(list(DELAY_WEIGHTS.values()), list(STRENGTH_WEIGHTS.values()))
 
     # The last axes of all three are [candidate, delay, strength], in the order of `product`.
     priors = np.multiply.outer(candidate_priors, weights / weights.sum())
     counts = np.multiply.outer(compute_unit_counts(timeline, doses), strengths)
-    rates = np.multiply.outer(compute_unit_rates(timeline, doses), strengths).astype(np.float32)
+    rates = np.multiply.outer(compute_unit_rates(timeline, doses), strengths)
 
     combinations = product(range(len(exposures)), DELAY_WEIGHTS, STRENGTH_WEIGHTS)
     return [None, *map(FoodHypothesis._make, combinations)], HypothesisTable(

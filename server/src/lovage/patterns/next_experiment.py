@@ -3,7 +3,6 @@
 from collections.abc import Iterator, Sequence
 
 from lovage.patterns.candidates import Candidate, build_candidate
-from lovage.patterns.confidence import LEAD_PROBABILITY
 from lovage.patterns.links import Link
 from lovage.patterns.playbook import Playbook
 from lovage.patterns.schemas import PatternFinding, SuggestedExperiment
@@ -27,8 +26,7 @@ def list_options(
     finding_names = {finding.name for finding in findings}
     for link in links:
         is_finding = link.candidate.name in finding_names
-        is_tolerated = playbook.get_status(link.candidate.key) == "tolerated"
-        if is_finding or (link.probability >= LEAD_PROBABILITY and not is_tolerated):
+        if is_finding or playbook.get_status(link.candidate.key) != "tolerated":
             yield link.candidate, format_reason(link, is_finding)
     for trigger in playbook.triggers:
         if trigger.status == "suspected":

@@ -15,8 +15,9 @@ from lovage.patterns.arrays import FloatArray
 
 # A fixed seed gives the same answer for the same diary.
 RANDOM_SEED = 0
-WARM_UP_COUNT = 20
+WARM_UP_COUNT = 15
 SAMPLE_COUNT = 300
+SHORTLIST_SIZE = 600
 
 
 @dataclass(frozen=True)
@@ -25,45 +26,78 @@ class HypothesisTable:
     flare_rates: FloatArray  # [flare, hypothesis], the predicted rate when each flare began
     expected_counts: FloatArray  # [hypothesis], the predicted flare count of the whole diary
 
+    def select_hypotheses(self, indices: list[int]) -> "HypothesisTable":
+        return HypothesisTable(
+            priors=self.priors[indices],
+            flare_rates=self.flare_rates.take(indices, axis=1),
+            expected_counts=self.expected_counts[indices],
+        )
+
 
 @dataclass(frozen=True)
 class Sample:
     baseline_index: int
-    food_indices: tuple[int, ...]
+    food_indices: list[int]
 
 
-def compute_cumulative_weights(table: HypothesisTable, other_rates: FloatArray) -> FloatArray:
-    """Weigh each hypothesis by prior times likelihood, given the other components' flare rates."""
+def compute_probabilities(table: HypothesisTable, other_rates: FloatArray) -> FloatArray:
+    """Return each hypothesis's probability, given the other components' rate at each flare."""
     # The Poisson process likelihood rewards a high rate at each flare that happened, and
     # penalises each flare that was predicted.
     rates = table.flare_rates + other_rates[:, np.newaxis]
     log_likelihoods = np.log(rates, out=rates).sum(axis=0) - table.expected_counts
-    return np.cumsum(table.priors * np.exp(log_likelihoods - log_likelihoods.max()))
+    weights: FloatArray = table.priors * np.exp(log_likelihoods - log_likelihoods.max())
+    return weights / float(weights.sum())
+
+
+def run_gibbs_sampler(
+    baselines: HypothesisTable, foods: HypothesisTable, initial_indices: list[int], sweep_count: int
+) -> tuple[list[Sample], FloatArray]:
+    """Return a sample per sweep, and the highest probability that each food hypothesis reached."""
+    rng = np.random.default_rng(RANDOM_SEED)
+
+    def draw_index(probabilities: FloatArray) -> int:
+        return int(probabilities[:-1].cumsum().searchsorted(rng.random()))
+
+    # The components that hold no trigger all have the same other components.
+    @lru_cache(maxsize=len(initial_indices))
+    def compute_food_probabilities(baseline_index: int, *other_indices: int) -> FloatArray:
+        other_rates = foods.flare_rates[:, other_indices].sum(axis=1)
+        return compute_probabilities(foods, other_rates + baselines.flare_rates[:, baseline_index])
+
+    samples = []
+    max_probabilities = np.zeros(len(foods.priors))
+    food_indices = list(initial_indices)
+    for _ in range(sweep_count):
+        food_rates = foods.flare_rates[:, food_indices].sum(axis=1)
+        baseline_index = draw_index(compute_probabilities(baselines, food_rates))
+        for component in range(len(food_indices)):
+            other_indices = sorted(food_indices[:component] + food_indices[component + 1 :])
+            probabilities = compute_food_probabilities(baseline_index, *other_indices)
+            food_indices[component] = draw_index(probabilities)
+            max_probabilities = np.maximum(max_probabilities, probabilities)
+        samples.append(Sample(baseline_index, list(food_indices)))
+    return samples, max_probabilities
 
 
 def sample_hypotheses(
     baselines: HypothesisTable, foods: HypothesisTable, food_component_count: int
 ) -> list[Sample]:
     """Hypothesis 0 of `foods` must be "no trigger", with which every food component starts."""
-    rng = np.random.default_rng(RANDOM_SEED)
-
-    def draw_index(cumulative_weights: FloatArray) -> int:
-        return int(cumulative_weights.searchsorted(rng.random() * cumulative_weights[-1]))
-
-    # The components that hold no trigger all have the same other components.
-    @lru_cache(maxsize=1)
-    def weigh_foods(baseline_index: int, *other_indices: int) -> FloatArray:
-        other_rates = foods.flare_rates[:, other_indices].sum(axis=1)
-        other_rates += baselines.flare_rates[:, baseline_index]
-        return compute_cumulative_weights(foods, other_rates)
-
-    samples = []
-    food_indices = [0] * food_component_count
-    for _ in range(WARM_UP_COUNT + SAMPLE_COUNT):
-        food_rates = foods.flare_rates[:, food_indices].sum(axis=1)
-        baseline_index = draw_index(compute_cumulative_weights(baselines, food_rates))
-        for component in range(food_component_count):
-            other_indices = sorted(food_indices[:component] + food_indices[component + 1 :])
-            food_indices[component] = draw_index(weigh_foods(baseline_index, *other_indices))
-        samples.append(Sample(baseline_index, tuple(food_indices)))
-    return samples[WARM_UP_COUNT:]
+    warm_up_samples, max_probabilities = run_gibbs_sampler(
+        baselines, foods, [0] * food_component_count, WARM_UP_COUNT
+    )
+    # Most hypotheses prove improbable during the warm-up, so sampling continues without them.
+    current_indices = warm_up_samples[-1].food_indices
+    best_indices = np.argsort(-max_probabilities, kind="stable")[:SHORTLIST_SIZE]
+    shortlist: list[int] = np.union1d(best_indices, [0, *current_indices]).tolist()
+    samples, _ = run_gibbs_sampler(
+        baselines,
+        foods.select_hypotheses(shortlist),
+        [shortlist.index(index) for index in current_indices],
+        SAMPLE_COUNT,
+    )
+    return [
+        Sample(sample.baseline_index, [shortlist[index] for index in sample.food_indices])
+        for sample in samples
+    ]

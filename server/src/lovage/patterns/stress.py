@@ -11,7 +11,9 @@ from lovage.patterns.schemas import Confidence, FlareCounts, PatternFinding, Str
 
 HIGH_STRESS_LEVEL = 3.5
 MIN_DAY_COUNT = 3
-STRESS_ARTWORK = "cloud-with-lightning"
+# Higher than for a food, because a link with stress starts at a probability of 0.5.
+MIN_PROBABILITY = 0.75
+STRESS_ARTWORK = "cyclone"
 
 
 def compute_daily_stress(diary: Diary) -> dict[date, float]:
@@ -40,8 +42,8 @@ def describe_stress_link(diary: Diary, probability: float | None) -> StressLink:
     elif probability is None:
         status = "unknown"
         message = "Stress is compared once there are enough meals and flares in your journal."
-    elif (confidence := classify_confidence(probability)) and has_higher_flare_share(high, other):
-        status = confidence
+    elif probability >= MIN_PROBABILITY and has_higher_flare_share(high, other):
+        status = classify_confidence(probability)
         message = (
             f"You had a flare on {high.flare_count} of {high.total_count} high-stress days, "
             f"and on {other.flare_count} of {other.total_count} other days."

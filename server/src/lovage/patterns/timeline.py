@@ -12,7 +12,7 @@ BINS_PER_HOUR = 2
 BINS_PER_DAY = 24 * BINS_PER_HOUR
 BIN_DURATION = timedelta(hours=1) / BINS_PER_HOUR
 # Symptoms this soon after a flare belong to that flare, whether or not they are logged again.
-REFRACTORY_BIN_COUNT = 3 * BINS_PER_HOUR
+REFRACTORY_BIN_COUNT = timedelta(hours=3.5) // BIN_DURATION
 
 
 @dataclass(frozen=True)

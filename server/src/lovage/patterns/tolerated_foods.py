@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 
 from lovage.patterns.candidates import Candidate
-from lovage.patterns.confidence import LEAD_PROBABILITY, has_higher_flare_share
+from lovage.patterns.confidence import has_higher_flare_share
 from lovage.patterns.diary import Diary
 from lovage.patterns.exposures import Exposures
 from lovage.patterns.links import Link
@@ -19,12 +19,7 @@ MAX_FOOD_COUNT = 8
 
 def is_suspected(candidate: Candidate, links: Sequence[Link], playbook: Playbook) -> bool:
     """Return whether the model or the user suspects `candidate`, or something that includes it."""
-    linked_keys = {
-        other.key
-        for link in links
-        if link.probability >= LEAD_PROBABILITY
-        for other in (link.candidate, *link.alternatives)
-    }
+    linked_keys = {other.key for link in links for other in (link.candidate, *link.alternatives)}
     return any(
         key in linked_keys or playbook.get_status(key) in ("suspected", "confirmed")
         for key in (candidate.key, *candidate.broader_keys)
@@ -37,11 +32,11 @@ def list_tolerated_foods(
     """Return the unsuspected foods that flares follow no more than other meals, commonest first."""
     outcomes = list_outcomes(diary, COUNTING_WINDOW)
     foods = []
-    for candidate, doses in zip(exposures.candidates, exposures.doses, strict=True):
+    for index, candidate in enumerate(exposures.candidates):
         if candidate.key not in exposures.stated_keys or is_suspected(candidate, links, playbook):
             continue
-        counts = count_flares(select_known_outcomes(outcomes, doses > 0))
-        other_counts = count_flares(select_known_outcomes(outcomes, doses == 0))
+        counts = count_flares(select_known_outcomes(outcomes, exposures.is_exposed[index]))
+        other_counts = count_flares(select_known_outcomes(outcomes, exposures.is_unexposed[index]))
         if (
             counts.total_count >= MIN_MEAL_COUNT
             and counts.flare_count <= MAX_FLARE_SHARE * counts.total_count
