@@ -4,6 +4,7 @@ import { TextInput } from 'react-native';
 
 import { FakeBillingService } from './FakeBillingService';
 import { createFakePhotos } from './fakePhotos';
+import { createFakeReminders } from './fakeReminders';
 import type { FakeSettingsStore } from './fakeSettings';
 
 /** The stand-ins that the browser preview and Jest share. */
@@ -19,6 +20,7 @@ export function createFakeServices(settings: FakeSettingsStore) {
     },
     openSystemSettings: async () => showToast("On a phone, this opens the system's settings"),
     photos: createFakePhotos(settings),
+    reminders: createFakeReminders(settings),
     SheetTextInput: TextInput,
   } satisfies Partial<Services>;
 }

@@ -22,6 +22,7 @@ export { ListSkeleton, Skeleton } from './components/Skeleton';
 export { FailureMessage, StateMessage } from './components/StateMessage';
 export { Intro, StepScreen } from './components/StepScreen';
 export { Text } from './components/Text';
+export { TextCard, type TextCardProps } from './components/TextCard';
 export { TextBox, TextField } from './components/TextField';
 export { hideToast, showToast, ToastHost } from './components/Toast';
 export { Touchable } from './components/Touchable';

@@ -9,6 +9,7 @@ import type { FileService } from './files';
 import type { LiveUpdatesService } from './liveUpdates';
 import type { NetworkService } from './network';
 import type { PhotoService } from './photos';
+import type { ReminderService } from './reminders';
 import type { SecureStoreService } from './secureStore';
 import type { SqliteService } from './sqlite';
 
@@ -22,6 +23,7 @@ export interface Services {
   network: NetworkService;
   openSystemSettings: () => Promise<void>;
   photos: PhotoService;
+  reminders: ReminderService;
   secureStore: SecureStoreService;
   SheetTextInput: ComponentType<TextInputProps>;
   sqlite: SqliteService;

@@ -9,6 +9,7 @@ import { nativeFiles } from './files';
 import { createLiveUpdates } from './liveUpdates';
 import { nativeNetwork } from './network';
 import { nativePhotos } from './photos';
+import { nativeReminders } from './reminders';
 import { nativeSecureStore } from './secureStore';
 import { nativeSqlite } from './sqlite';
 
@@ -23,6 +24,7 @@ export function createNativeServices(apiUrl: string): Services {
     network: nativeNetwork,
     openSystemSettings: openSettings,
     photos: nativePhotos,
+    reminders: nativeReminders,
     secureStore: nativeSecureStore,
     SheetTextInput: BottomSheetTextInput,
     sqlite: nativeSqlite,

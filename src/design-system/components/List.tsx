@@ -74,7 +74,7 @@ export function ListRow(props: ListRowProps) {
   );
 }
 
-interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> {
+interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'artwork'> {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
 }

@@ -1,0 +1,30 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { type Services, useServices } from '.';
+import type { PermissionService, PermissionState } from './permissions';
+
+/** The name of a service that needs a permission. */
+export type PermissionOwner = {
+  [Name in keyof Services]: Services[Name] extends PermissionService ? Name : never;
+}[keyof Services];
+
+interface Permission {
+  /** Undefined while loading. It is read again on return to the foreground. */
+  permission: PermissionState | undefined;
+  requestPermission: () => Promise<PermissionState>;
+}
+
+export function usePermission(owner: PermissionOwner): Permission {
+  const service: PermissionService = useServices()[owner];
+  const queryClient = useQueryClient();
+  const queryKey = ['permission', owner];
+  const { data: permission } = useQuery({ queryKey, queryFn: () => service.getPermission() });
+
+  async function requestPermission() {
+    const state = await service.requestPermission();
+    queryClient.setQueryData(queryKey, state);
+    return state;
+  }
+
+  return { permission, requestPermission };
+}
