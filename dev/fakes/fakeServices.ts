@@ -6,6 +6,7 @@ import { FakeBillingService } from './FakeBillingService';
 import { createFakePhotos } from './fakePhotos';
 import { createFakeReminders } from './fakeReminders';
 import type { FakeSettingsStore } from './fakeSettings';
+import { createFakeSpeech } from './fakeSpeech';
 
 /** The stand-ins that the browser preview and Jest share. */
 export function createFakeServices(settings: FakeSettingsStore) {
@@ -22,5 +23,6 @@ export function createFakeServices(settings: FakeSettingsStore) {
     photos: createFakePhotos(settings),
     reminders: createFakeReminders(settings),
     SheetTextInput: TextInput,
+    speech: createFakeSpeech(settings),
   } satisfies Partial<Services>;
 }

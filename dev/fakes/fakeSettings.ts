@@ -1,4 +1,5 @@
 import type { PermissionService, PermissionState } from '@/services/permissions';
+import type { SpeechFailure } from '@/services/speech';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 export const FAKE_SETTINGS_KEY = 'fake-settings';
@@ -13,6 +14,10 @@ export interface FakeSettings extends Record<PermissionName, PermissionState> {
   /** What the camera and the gallery return. */
   photoUri: string;
   purchaseOutcome: 'succeed' | 'cancel' | 'fail';
+  /** If set, a recording ends by itself with this failure. */
+  speechFailure: SpeechFailure | null;
+  /** What the speech recogniser returns. */
+  speechTranscript: string;
 }
 
 export type FakeSettingsStore = StoreApi<FakeSettings>;
@@ -27,6 +32,8 @@ export function createFakeSettings(overrides?: Partial<FakeSettings>): FakeSetti
     permissionAnswer: 'granted',
     photoUri: 'data:image/jpeg;base64,/9j/2Q==',
     purchaseOutcome: 'succeed',
+    speechFailure: null,
+    speechTranscript: 'I had chicken and rice with garlic an hour ago',
     ...overrides,
   }));
 }

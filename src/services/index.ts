@@ -11,6 +11,7 @@ import type { NetworkService } from './network';
 import type { PhotoService } from './photos';
 import type { ReminderService } from './reminders';
 import type { SecureStoreService } from './secureStore';
+import type { SpeechService } from './speech';
 import type { SqliteService } from './sqlite';
 
 export interface Services {
@@ -26,6 +27,7 @@ export interface Services {
   reminders: ReminderService;
   secureStore: SecureStoreService;
   SheetTextInput: ComponentType<TextInputProps>;
+  speech: SpeechService;
   sqlite: SqliteService;
 }
 

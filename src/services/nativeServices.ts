@@ -11,6 +11,7 @@ import { nativeNetwork } from './network';
 import { nativePhotos } from './photos';
 import { nativeReminders } from './reminders';
 import { nativeSecureStore } from './secureStore';
+import { nativeSpeech } from './speech';
 import { nativeSqlite } from './sqlite';
 
 export function createNativeServices(apiUrl: string): Services {
@@ -27,6 +28,7 @@ export function createNativeServices(apiUrl: string): Services {
     reminders: nativeReminders,
     secureStore: nativeSecureStore,
     SheetTextInput: BottomSheetTextInput,
+    speech: nativeSpeech,
     sqlite: nativeSqlite,
   };
 }
