@@ -34,6 +34,8 @@ interface SheetProps {
   artwork?: string;
   /** Makes closing ask first. */
   isDirty?: boolean;
+  /** False for a sheet with a press-and-hold control, whose press a drag would cancel. */
+  isContentDraggable?: boolean;
   /** Stays below the scrolling content. */
   footer?: ReactNode;
   /** Must unmount the sheet. */
@@ -42,7 +44,8 @@ interface SheetProps {
 }
 
 /** A modal bottom sheet that is open for as long as it is mounted. */
-export function Sheet({ title, artwork, isDirty, footer, onClose, children }: SheetProps) {
+export function Sheet(props: SheetProps) {
+  const { title, artwork, isDirty, isContentDraggable = true, footer, onClose, children } = props;
   const styles = useStyles();
   const appearance = useSheetAppearance();
   const insets = useSafeAreaInsets();
@@ -66,9 +69,9 @@ export function Sheet({ title, artwork, isDirty, footer, onClose, children }: Sh
     requestCloseRef.current = requestClose;
   });
   const renderBackdrop = useCallback(
-    (props: BottomSheetBackdropProps) => (
+    (backdropProps: BottomSheetBackdropProps) => (
       <BottomSheetBackdrop
-        {...props}
+        {...backdropProps}
         accessible={false}
         appearsOnIndex={0}
         disappearsOnIndex={-1}
@@ -88,6 +91,7 @@ export function Sheet({ title, artwork, isDirty, footer, onClose, children }: Sh
       stackBehavior="push"
       topInset={insets.top + spacing.sm}
       backdropComponent={renderBackdrop}
+      enableContentPanningGesture={isContentDraggable}
       enablePanDownToClose={!isDirty}
       keyboardBlurBehavior="restore"
       // The library also reports the closing animation that follows an unmount.
