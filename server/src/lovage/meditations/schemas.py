@@ -10,7 +10,7 @@ MeditationPurpose = Literal[
 
 
 class BreathingPace(ApiModel):
-    """Whole breaths from startSec to endSec, each a rising tone and then a falling tone."""
+    """Whole breaths from startSec to endSec, each cued by rising and then falling tones."""
 
     start_sec: NonNegativeInt
     end_sec: PositiveInt

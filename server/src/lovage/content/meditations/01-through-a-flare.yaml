@@ -12,7 +12,7 @@ transcript:
   - start_sec: 38
     text: Loosen anything tight around your waist. Rest one hand on your belly, or nearby if it is tender.
   - start_sec: 54
-    text: In a moment you will hear two tones. Breathe in as the sound rises, and out as it falls. Small breaths are fine.
+    text: In a moment you will hear some soft tones. Breathe in as the sound rises, and out as it falls. Small breaths are fine.
   - start_sec: 91
     text: In through your nose. And slowly out, as if cooling a hot drink.
   - start_sec: 124
