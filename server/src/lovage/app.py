@@ -34,6 +34,8 @@ def build_config(settings: Settings) -> dict[str, Any]:
         "MAX_CONTENT_LENGTH": MAX_JSON_BYTES,
         "SQLALCHEMY_DATABASE_URI": parse_database_url(settings.database_url),
         "SQLALCHEMY_ENGINE_OPTIONS": {
+            "pool_size": 10,
+            "max_overflow": 5,
             "pool_pre_ping": True,
             # Parameters hold health text, which must stay out of the logs.
             "hide_parameters": True,

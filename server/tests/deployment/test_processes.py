@@ -31,7 +31,7 @@ def mailbox():
 @pytest.fixture(scope="module")
 def worker(deployment, api_urls, mailbox):
     deployment.environment["MAIL_PORT"] = str(mailbox.port)
-    deployment.start_celery("worker", "--concurrency", "1")
+    deployment.start_celery("worker", "--concurrency", "1", "--loglevel", "info")
 
 
 @pytest.fixture
@@ -103,6 +103,18 @@ def test_worker_mails_valid_reset_code(user, mailbox):
 
     body = user.credentials | {"code": mailbox.get_reset_code()}
     assert user.post("/auth/reset-confirm", json=body).status_code == 200
+
+
+@pytest.mark.usefixtures("worker")
+def test_worker_reconnects_after_redis_outage(deployment, user):
+    wait_until(lambda: "ready." in deployment.read_log("worker"), "the worker")
+    deployment.kill_process("redis")
+    wait_until(lambda: "Trying again" in deployment.read_log("worker"), "a failed reconnection")
+    deployment.start_redis()
+
+    user.delete("/account")
+
+    wait_until(lambda: not has_user_row(deployment, user), "the purge")
 
 
 @pytest.mark.usefixtures("api_urls")
