@@ -3,6 +3,7 @@
 from collections.abc import Callable
 from dataclasses import dataclass
 from typing import Any, Generic, TypeVar
+from uuid import UUID
 
 from lovage.records.models import Record
 from lovage.records.schemas import CollectionName, RecordInput, RecordOutput
@@ -35,3 +36,5 @@ class Collection(Generic[RecordT]):
     before_write: Callable[[RecordT], None] | None = None
     # Called with the record after its write or deletion is flushed, in the same transaction.
     after_change: Callable[[RecordT], None] | None = None
+    # Called with the user's id before the list route reads, to store what time has changed.
+    before_list: Callable[[UUID], None] | None = None

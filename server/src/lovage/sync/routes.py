@@ -42,6 +42,8 @@ def add_list_route(collection: Collection[Any]) -> None:
     @sync_blueprint.input(PageQuery, location="query", arg_name="query")
     @sync_blueprint.output(page_schema)
     def list_records(query: PageQuery) -> dict[str, Any]:
+        if collection.before_list:
+            collection.before_list(get_current_user().id)
         records = db.session.scalars(
             select(model)
             .where(model.user_id == get_current_user().id, model.revision > query.cursor)
