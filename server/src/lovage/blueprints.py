@@ -4,6 +4,7 @@ from lovage.accounts.routes import accounts_blueprint
 from lovage.articles.routes import articles_blueprint
 from lovage.deletion.routes import deletion_blueprint
 from lovage.entitlements.routes import entitlements_blueprint
+from lovage.experiments.routes import experiments_blueprint
 from lovage.flare_support.routes import flare_support_blueprint
 from lovage.foods.routes import foods_blueprint
 from lovage.health.routes import health_blueprint
@@ -21,6 +22,7 @@ BLUEPRINTS = [
     articles_blueprint,
     deletion_blueprint,
     entitlements_blueprint,
+    experiments_blueprint,
     flare_support_blueprint,
     foods_blueprint,
     health_blueprint,

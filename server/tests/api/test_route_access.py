@@ -15,6 +15,7 @@ PUBLIC_ROUTES = {
 PAID_ROUTES = [
     "GET /meditations",
     "GET /recipes/daily",
+    "POST /analysis/experiment-summary",
     "POST /analysis/flare-support",
     "POST /analysis/foods",
     "POST /analysis/patterns",

@@ -8,7 +8,7 @@ from pydantic import AfterValidator, Field
 
 from lovage.journal.schemas import StoolForm
 from lovage.records.schemas import RecordInput, RecordOutput
-from lovage.schemas import LocalDate, Name, Note, Timestamp
+from lovage.schemas import ApiModel, LocalDate, Name, Note, Timestamp
 
 ExperimentState = Literal["active", "completed", "abandoned", "inconclusive"]
 Verdict = Literal["trigger", "tolerated", "unclear"]
@@ -27,7 +27,9 @@ class ExperimentInput(RecordInput):
     trigger_id: UUID
     start_date: LocalDate
     time_zone: Annotated[Name, AfterValidator(validate_time_zone)]
-    state: ExperimentState = "active"
+    state: ExperimentState = Field(
+        default="active", description="The server ignores any value that it is sent but abandoned."
+    )
     added_to_playbook_at: Timestamp | None = None
 
 
@@ -49,3 +51,13 @@ class ExperimentDayInput(RecordInput):
 
 class ExperimentDay(ExperimentDayInput, RecordOutput):
     pass
+
+
+class ExperimentSummaryInput(ApiModel):
+    experiment_id: UUID
+
+
+class ExperimentSummary(ApiModel):
+    state: ExperimentState
+    verdict: Verdict | None
+    summary: str | None = Field(description="Null for an active or abandoned experiment.")

@@ -4,19 +4,18 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 
 from lovage.database import db
-from lovage.experiments.models import Experiment
+from lovage.experiments.queries import find_active_experiment
+from lovage.experiments.schedule import get_day_index
 from lovage.journal.models import Flare, Meal, StressEntry
 from lovage.records.lookup import get_record
 from lovage.triggers.models import Trigger
 from lovage.triggers.queries import list_avoided_triggers
 
 CONTEXT_WINDOW = timedelta(hours=24)
-EXPERIMENT_DAY_COUNT = 7
 
 
 @dataclass(frozen=True)
@@ -38,12 +37,11 @@ class FlareContext:
 
 
 def find_running_experiment(user_id: UUID, now: datetime) -> RunningExperiment | None:
-    experiment = db.session.scalar(select(Experiment).filter_by(user_id=user_id, state="active"))
+    experiment = find_active_experiment(user_id, now)
     if experiment is None:
         return None
-    today = now.astimezone(ZoneInfo(experiment.time_zone)).date()
-    day_index = (today - experiment.start_date).days + 1
-    if not 1 <= day_index <= EXPERIMENT_DAY_COUNT:
+    day_index = get_day_index(experiment, now)
+    if day_index < 1:
         return None
     return RunningExperiment(get_record(Trigger, user_id, experiment.trigger_id), day_index)
 

@@ -2,6 +2,7 @@
 
 from datetime import timedelta
 
+from lovage.experiments.schedule import get_phase
 from lovage.flare_support.context import FlareContext
 from lovage.flare_support.wording import format_fact, format_trigger_name, shorten_name
 from lovage.foods.contents import resolve_contents
@@ -12,7 +13,6 @@ from lovage.triggers.models import Trigger
 
 HIGH_STRESS_LEVEL = 4
 SEVERE_SEVERITY = 8
-REINTRODUCTION_DAY_INDEXES = (4, 5)
 MAX_NAMED_MEAL_COUNT = 3
 MAX_NAMED_TRIGGER_COUNT = 3
 
@@ -70,7 +70,7 @@ def describe_experiment(context: FlareContext) -> str:
     if experiment is None or not context.is_recent:
         return ""
     key = "experiment"
-    if experiment.day_index in REINTRODUCTION_DAY_INDEXES:
+    if get_phase(experiment.day_index) == "reintroduce":
         is_severe = context.flare.severity >= SEVERE_SEVERITY
         key = "severe_reintroduction" if is_severe else "reintroduction"
     trigger_name = format_trigger_name(experiment.trigger)

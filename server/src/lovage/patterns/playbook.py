@@ -5,10 +5,11 @@ from dataclasses import dataclass
 from functools import cached_property
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import select
 
+from lovage.clock import get_current_time
 from lovage.database import db
-from lovage.experiments.models import Experiment
+from lovage.experiments.queries import list_tested_trigger_ids
 from lovage.patterns.candidates import Candidate, resolve_key
 from lovage.patterns.schemas import PatternFinding, PatternSubject
 from lovage.records.revisions import commit_changes, increment_revision, mark_changed
@@ -54,13 +55,7 @@ def list_triggers(user_id: UUID) -> Sequence[Trigger]:
 
 
 def load_playbook(user_id: UUID) -> Playbook:
-    tested_trigger_ids = db.session.scalars(
-        select(Experiment.trigger_id).where(
-            Experiment.user_id == user_id,
-            or_(Experiment.state == "active", Experiment.verdict.in_(("trigger", "tolerated"))),
-        )
-    )
-    return Playbook(list_triggers(user_id), frozenset(tested_trigger_ids))
+    return Playbook(list_triggers(user_id), list_tested_trigger_ids(user_id, get_current_time()))
 
 
 def store_pattern_evidence(user_id: UUID, findings: Sequence[PatternFinding]) -> None:
