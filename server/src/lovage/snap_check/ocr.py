@@ -4,10 +4,12 @@ import os
 import subprocess
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
+from itertools import compress
 
 import cv2
 import numpy as np
 from cv2.typing import MatLike
+from numpy.typing import NDArray
 
 from lovage.snap_check.errors import AnalysisUnavailableError
 from lovage.snap_check.ink import INK_THRESHOLD
@@ -52,10 +54,10 @@ def run_tesseract(image: bytes, mode: int) -> str:
 
 def measure_stroke_width(ink: MatLike) -> float:
     """Return the mean stroke width in pixels: twice the ink's area over its perimeter."""
-    coverage = np.pad(ink, 1).astype(np.float32)
+    coverage = cv2.copyMakeBorder(ink, 1, 1, 1, 1, cv2.BORDER_CONSTANT).astype(np.float32)
     perimeter = np.hypot(np.diff(coverage, axis=0)[:, 1:], np.diff(coverage, axis=1)[1:]).sum()
     # Blur widens a thin stroke and lightens it, so the width is scaled by the stroke's darkness.
-    darkness = np.percentile(coverage, 95) / 255
+    darkness = np.sort(coverage, axis=None)[int(0.95 * coverage.size)] / 255
     return float(2 * coverage.sum() / max(perimeter, 1) * darkness)
 
 
@@ -74,9 +76,9 @@ def parse_words(tsv: str, page: MatLike, top_offset: int) -> list[Word]:
     words = []
     for row in tsv.splitlines()[1:]:
         *box, confidence, text = row.split("\t")[6:]
-        if not text.strip():
-            continue
         left, top, width, height = map(int, box)
+        if not (text.strip() and width and height):
+            continue
         top, right = top + top_offset, left + width
         rows = find_text_rows(page[top : top + height, left:right])
         top, bottom = top + rows.start, top + rows.stop
@@ -85,14 +87,11 @@ def parse_words(tsv: str, page: MatLike, top_offset: int) -> list[Word]:
     return words
 
 
-def is_overlapping(first: Word, second: Word) -> bool:
-    if first.bottom <= second.top or second.bottom <= first.top:
-        return False
-    width = min(first.right, second.right) - max(first.left, second.left)
-    height = min(first.bottom, second.bottom) - max(first.top, second.top)
-    min_width = min(first.right - first.left, second.right - second.left)
-    min_height = min(first.bottom - first.top, second.bottom - second.top)
-    return width > 0.6 * min_width and height > 0.6 * min_height
+def find_overlaps(intervals: list[tuple[int, int]]) -> NDArray[np.bool_]:
+    """Return, for each pair of `intervals`, whether they share most of the shorter one."""
+    starts, ends = np.array(intervals, np.int16).reshape(-1, 2).T
+    shared_lengths = np.minimum.outer(ends, ends) - np.maximum.outer(starts, starts)
+    return np.asarray(shared_lengths > 0.6 * np.minimum.outer(ends - starts, ends - starts))
 
 
 def merge_passes(passes: list[list[Word]]) -> list[Word]:
@@ -100,11 +99,17 @@ def merge_passes(passes: list[list[Word]]) -> list[Word]:
     candidates = [(word, index) for index, words in enumerate(passes) for word in words]
     # Length counts too, so that a confident fragment does not replace its whole word.
     candidates.sort(key=lambda pair: -pair[0].confidence - 5 * min(len(pair[0].text), 8))
-    kept: list[tuple[Word, int]] = []
-    for word, pass_index in candidates:
-        if not any(index != pass_index and is_overlapping(word, other) for other, index in kept):
-            kept.append((word, pass_index))
-    return [word for word, _ in kept]
+    words = [word for word, _ in candidates]
+    pass_indexes = [index for _, index in candidates]
+    is_duplicate = (
+        find_overlaps([(word.left, word.right) for word in words])
+        & find_overlaps([(word.top, word.bottom) for word in words])
+        & np.not_equal.outer(pass_indexes, pass_indexes)
+    )
+    is_kept = np.zeros(len(words), bool)
+    for index in range(len(words)):
+        is_kept[index] = not (is_duplicate[index] & is_kept).any()
+    return list(compress(words, is_kept))
 
 
 def recognize_strip(page: MatLike, mode: int, rows: range) -> list[Word]:
