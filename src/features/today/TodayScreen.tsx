@@ -5,11 +5,13 @@ import { z } from 'zod';
 
 import { Column, Screen } from '@/design-system';
 import { type LogRequest, LogSheet } from '@/features/journal';
+import { RiskCard } from '@/features/risk';
 import type { LocalDate } from '@/time/localDate';
 import { useToday } from '@/time/useClock';
 
 import { DayLogSheet, PEEK_HEIGHT } from './DayLogSheet';
 import { QuickActions } from './QuickActions';
+import { SyncNotice } from './SyncNotice';
 import { TodayHeader } from './TodayHeader';
 import { WeekStrip } from './WeekStrip';
 
@@ -31,6 +33,8 @@ export function TodayScreen() {
       <Screen header={<TodayHeader {...dateProps} />}>
         <Column gap="sm">
           <WeekStrip {...dateProps} />
+          <SyncNotice />
+          <RiskCard date={date} />
         </Column>
         <QuickActions date={date} today={today} onLog={setLogRequest} />
         <View style={{ height: PEEK_HEIGHT }} />
