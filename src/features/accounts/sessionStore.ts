@@ -76,6 +76,7 @@ export function createSessionStore(
         await secureStore.deleteItem(SESSION_KEY);
         await userData.close();
         if (endReason !== 'expired') await eraseUserData(services, userData.session.user.id);
+        await services.reminders.replaceReminders([]);
       },
     };
   });

@@ -2,17 +2,31 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 
 import { SheetInputContext } from '@/design-system';
 import { useSession } from '@/features/accounts';
+import { OnboardingScreen } from '@/features/onboarding';
+import { useProfile } from '@/features/profile';
+import { ReminderScheduler } from '@/features/reminders';
 import { useServices } from '@/services';
 import { UserDataContext, useSyncState, useSyncTriggers } from '@/sync';
 
 import { AppStack } from './AppStack';
 import { FirstSyncScreen } from './FirstSyncScreen';
 
+function AccountScreens() {
+  const profile = useProfile();
+  if (profile === undefined) return null;
+  if (profile === null) return <OnboardingScreen />;
+  return (
+    <>
+      <AppStack />
+      <ReminderScheduler />
+    </>
+  );
+}
+
 function SignedInContent() {
   useSyncTriggers();
   const hasPulled = useSyncState((state) => state.lastSyncedAt !== null);
-  if (!hasPulled) return <FirstSyncScreen />;
-  return <AppStack />;
+  return hasPulled ? <AccountScreens /> : <FirstSyncScreen />;
 }
 
 export function SignedInLayout() {

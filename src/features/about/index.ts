@@ -1,0 +1,1 @@
+export { CreditsScreen, DisclaimerScreen, HowItWorksScreen, PrivacyScreen } from './screens';

@@ -1,0 +1,26 @@
+export const PRIVACY_NOTES = [
+  {
+    artwork: 'green-book',
+    title: 'Your journal',
+    paragraphs: [
+      "Your email, entries, photos and reports are stored on this phone and on Lovage's own server, which keeps your phones in step and runs the analysis.",
+      'There are no adverts and no tracking. A report or an export goes only where you share it.',
+    ],
+  },
+  {
+    artwork: 'camera',
+    title: 'Photos, voice and location',
+    paragraphs: [
+      'Photos are stored without their location or camera details.',
+      "Your phone turns speech into text, on the device where it can, and otherwise through its maker's speech service. Lovage receives only the text.",
+      "Your position is sent to find the nearest toilets. The server doesn't store it.",
+    ],
+  },
+  {
+    artwork: 'package',
+    title: 'Leaving',
+    paragraphs: [
+      'You can export your journal at any time, for free. Deleting your account signs you out at once, and removes all records and files within 30 days.',
+    ],
+  },
+];

@@ -1,0 +1,46 @@
+import { type IconName, ListGroup, ListRow, Section } from '@/design-system';
+import { useServices } from '@/services';
+import { type PermissionOwner, usePermission } from '@/services/usePermission';
+
+interface PermissionRowProps {
+  service: PermissionOwner;
+  icon: IconName;
+  title: string;
+  deniedHint: string;
+}
+
+const STATE_LABELS = { granted: 'On', denied: 'Off', undetermined: 'Not asked yet' };
+
+function PermissionRow({ service, deniedHint, ...rowProps }: PermissionRowProps) {
+  const { openSystemSettings } = useServices();
+  const { permission, requestPermission } = usePermission(service);
+
+  async function changePermission() {
+    // When asking changes nothing, only the system's settings can.
+    if ((await requestPermission()) === permission) await openSystemSettings();
+  }
+
+  return (
+    <ListRow
+      {...rowProps}
+      subtitle={permission === 'denied' ? deniedHint : undefined}
+      value={permission && STATE_LABELS[permission]}
+      onPress={changePermission}
+    />
+  );
+}
+
+export function PermissionsSection() {
+  return (
+    <Section title="Permissions">
+      <ListGroup>
+        <PermissionRow
+          service="reminders"
+          icon="notifications-none"
+          title="Notifications"
+          deniedHint="Reminders can't be shown. Tap to allow them."
+        />
+      </ListGroup>
+    </Section>
+  );
+}

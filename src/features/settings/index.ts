@@ -1,0 +1,3 @@
+export { DeleteAccountScreen } from './DeleteAccountScreen';
+export { SettingsScreen } from './SettingsScreen';
+export { SyncStatusScreen } from './SyncStatusScreen';
