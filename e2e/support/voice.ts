@@ -1,0 +1,14 @@
+import type { Phone } from './Phone';
+
+/** Presses the record button and keeps it held while the stand-in speaks `speechTranscript`. */
+export async function holdRecordButton(phone: Phone, speechTranscript: string) {
+  await phone.getControl('Start recording').hover();
+  await phone.changeSettings({ speechTranscript });
+  await phone.page.mouse.down();
+  await phone.expectText('Release to finish');
+}
+
+export async function recordTranscript(phone: Phone, speechTranscript: string) {
+  await holdRecordButton(phone, speechTranscript);
+  await phone.page.mouse.up();
+}

@@ -1,0 +1,2 @@
+export { MicrophoneOffLink } from './MicrophoneOffLink';
+export { VoiceLog } from './VoiceLog';
