@@ -1,0 +1,1 @@
+export { FlareSupportScreen as default } from '@/features/flare-support';

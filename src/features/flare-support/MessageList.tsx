@@ -1,0 +1,89 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import type { Flare, FlareSupportMessage } from '@/api';
+import { Badge, Row, spacing, Text } from '@/design-system';
+import { buildRedFlagPrompt, findRedFlags } from '@/features/safety';
+import { getSeverityTone } from '@/features/symptoms';
+import { formatRelativeDate, formatTime } from '@/time/format';
+import { getLocalDate } from '@/time/localDate';
+import { useToday } from '@/time/useClock';
+
+import { PendingReplyBubble, RedFlagBubble, ReplyBubble, UserBubble } from './MessageBubbles';
+import { RequestFailure } from './RequestFailure';
+import type { Conversation } from './useConversation';
+import { useScrollAnchor } from './useScrollAnchor';
+
+function FlareCaption({ flare: { startedAt, utcOffsetMinutes, severity } }: { flare: Flare }) {
+  const date = formatRelativeDate(getLocalDate(startedAt, utcOffsetMinutes), useToday());
+  return (
+    <Row isWrapping gap="sm" justify="center">
+      <Badge label={`Flare · ${severity} of 10`} tone={getSeverityTone(severity)} />
+      <Text variant="caption" color="secondary">
+        {date}, {formatTime(startedAt, utcOffsetMinutes)}
+      </Text>
+    </Row>
+  );
+}
+
+interface MessageListProps {
+  flare: Flare;
+  messages: FlareSupportMessage[];
+  conversation: Conversation;
+  onEditUnsentMessages: () => void;
+}
+
+export function MessageList({ flare, messages, conversation, ...props }: MessageListProps) {
+  const { unsentMessages, isAwaitingReply, error } = conversation;
+  const { scrollRef, setAnchor, scrollToAnchor } = useScrollAnchor();
+  const isReplyMissing = isAwaitingReply || error !== null;
+
+  // The first reply answers the flare's note.
+  const unansweredTexts = [
+    messages.length === 0 ? (flare.note ?? '') : '',
+    ...unsentMessages.map((message) => message.text),
+  ];
+  const redFlagPrompt = buildRedFlagPrompt(unansweredTexts.flatMap(findRedFlags));
+  const anchorMessage = isReplyMissing ? undefined : messages.at(-1);
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      keyboardShouldPersistTaps="handled"
+      onContentSizeChange={scrollToAnchor}
+      contentContainerStyle={styles.content}
+    >
+      <FlareCaption flare={flare} />
+      {messages.map((message) => (
+        <View key={message.id} onLayout={message === anchorMessage ? setAnchor : undefined}>
+          {message.role === 'user' ? (
+            <UserBubble text={message.text} />
+          ) : (
+            <ReplyBubble reply={message} />
+          )}
+        </View>
+      ))}
+      {unsentMessages.map(({ messageId, text }) => (
+        <UserBubble key={messageId} text={text} />
+      ))}
+      {isReplyMissing && (
+        <View key={unsentMessages.length} onLayout={setAnchor} style={styles.status}>
+          {!!redFlagPrompt && <RedFlagBubble prompt={redFlagPrompt} />}
+          {error ? (
+            <RequestFailure
+              error={error}
+              onRetry={conversation.retryRequest}
+              onEdit={unsentMessages.length > 0 ? props.onEditUnsentMessages : null}
+            />
+          ) : (
+            <PendingReplyBubble />
+          )}
+        </View>
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  status: { gap: spacing.sm },
+});

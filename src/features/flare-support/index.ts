@@ -1,0 +1,1 @@
+export { FlareSupportScreen } from './FlareSupportScreen';
