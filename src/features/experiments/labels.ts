@@ -1,7 +1,9 @@
 import type { Tone } from '@/design-system';
 
 import type { ExperimentState, Outcome, Verdict } from './outcome';
-import type { Phase } from './schedule';
+import { DAY_COUNT, type Phase } from './schedule';
+
+export const ALREADY_ACTIVE_MESSAGE = 'Finish or end your current experiment';
 
 export const STATE_LABELS: Record<ExperimentState, string> = {
   active: 'In progress',
@@ -32,6 +34,10 @@ export const PHASE_LABELS: Record<Phase, string> = {
 export function describeOutcome({ state, verdict }: Outcome): { label: string; tone: Tone } {
   if (verdict) return { label: VERDICT_LABELS[verdict], tone: VERDICT_TONES[verdict] };
   return { label: STATE_LABELS[state], tone: state === 'active' ? 'experiment' : 'unknown' };
+}
+
+export function formatDayIndex(dayIndex: number): string {
+  return dayIndex < 1 ? 'Starts tomorrow' : `Day ${dayIndex} of ${DAY_COUNT}`;
 }
 
 export function formatMean(mean: number): string {

@@ -7,9 +7,14 @@ export type Phase = ExperimentDay['phase'];
 export const DAY_COUNT = 7;
 export const DAY_INDEXES = [1, 2, 3, 4, 5, 6, 7];
 
+export const PHASE_RANGES = [
+  { phase: 'eliminate', firstDay: 1, lastDay: 3 },
+  { phase: 'reintroduce', firstDay: 4, lastDay: 5 },
+  { phase: 'observe', firstDay: 6, lastDay: 7 },
+] as const;
+
 export function getPhase(dayIndex: number): Phase {
-  if (dayIndex <= 3) return 'eliminate';
-  return dayIndex <= 5 ? 'reintroduce' : 'observe';
+  return PHASE_RANGES.find(({ lastDay }) => dayIndex <= lastDay)?.phase ?? 'observe';
 }
 
 // Constructing a formatter costs far more than using one.

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { z } from 'zod';
 
 import { Column, Screen } from '@/design-system';
+import { ExperimentCard } from '@/features/experiments';
 import { type LogRequest, LogSheet } from '@/features/journal';
 import { RiskCard } from '@/features/risk';
 import type { LocalDate } from '@/time/localDate';
@@ -36,6 +37,7 @@ export function TodayScreen() {
           <SyncNotice />
           <RiskCard date={date} />
         </Column>
+        {date === today && <ExperimentCard />}
         <QuickActions date={date} today={today} onLog={setLogRequest} />
         <View style={{ height: PEEK_HEIGHT }} />
       </Screen>

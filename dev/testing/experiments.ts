@@ -1,0 +1,33 @@
+import type { ExperimentDay } from '@/api';
+import { getPhase } from '@/features/experiments/schedule';
+import { addCalendarDays, getLocalDate } from '@/time/localDate';
+
+import { buildRecord, type TestRecord } from './records';
+
+export const TRIGGER_SEVERITIES = [2, 2, 2, 5, 5, 4, 4];
+
+export interface ExperimentOptions {
+  triggerName?: string;
+  /** The day that the experiment is on today. */
+  dayIndex: number;
+  /** From day 1. Null is a day with no check-in. */
+  severities?: (number | null)[];
+  /** Further fields of a check-in, by day index. */
+  checkInFields?: Record<number, Partial<ExperimentDay>>;
+}
+
+/** Builds a trigger, its experiment and the check-ins, with the path of the experiment's screen. */
+export function buildExperiment(options: ExperimentOptions) {
+  const { triggerName = 'garlic', severities = [], checkInFields } = options;
+  const trigger = buildRecord('triggers', { name: triggerName });
+  const startDate = addCalendarDays(getLocalDate(new Date()), 1 - options.dayIndex);
+  const experiment = buildRecord('experiments', { triggerId: trigger.id, startDate });
+  const checkIns = severities.flatMap((severity, index) => {
+    if (severity === null) return [];
+    const dayIndex = index + 1;
+    const day = { experimentId: experiment.id, dayIndex, phase: getPhase(dayIndex), severity };
+    return [buildRecord('experiment-days', { ...day, ...checkInFields?.[dayIndex] })];
+  });
+  const records: TestRecord[] = [trigger, experiment, ...checkIns];
+  return { records, path: `/experiments/${experiment.id}` };
+}

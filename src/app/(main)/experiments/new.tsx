@@ -1,0 +1,1 @@
+export { StartExperimentScreen as default } from '@/features/experiments';

@@ -1,0 +1,37 @@
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+
+import { Button, playSaveHaptic, showToast } from '@/design-system';
+import { STATUS_LABELS } from '@/features/triggers';
+import { useUserData } from '@/sync';
+
+import { applyVerdict } from './playbookEntry';
+import type { ExperimentDetails } from '../experimentDetails';
+
+export function OutcomeActions({ experiment }: { experiment: ExperimentDetails }) {
+  const { record, verdict } = experiment;
+  const { records } = useUserData();
+  const addToPlaybook = useMutation({
+    mutationFn: async () => {
+      const trigger = applyVerdict(experiment);
+      await records.saveRecord('triggers', trigger);
+      const addedToPlaybookAt = new Date().toISOString();
+      await records.saveRecord('experiments', { ...record, addedToPlaybookAt });
+      playSaveHaptic();
+      showToast(`Added to your playbook as ${STATUS_LABELS[trigger.status].toLowerCase()}`);
+    },
+  });
+  const playbookAction = record.addedToPlaybookAt
+    ? { label: 'View in playbook', onPress: () => router.push(`/playbook/${record.triggerId}`) }
+    : { label: 'Add to playbook', onPress: addToPlaybook.mutate };
+  return (
+    <>
+      {verdict && <Button {...playbookAction} />}
+      <Button
+        variant={verdict ? 'text' : 'filled'}
+        label="Test it again"
+        onPress={() => router.push(`/experiments/new?triggerId=${record.triggerId}`)}
+      />
+    </>
+  );
+}
