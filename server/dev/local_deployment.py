@@ -96,6 +96,11 @@ class LocalDeployment:
     def list_workers(self, name: str) -> list[psutil.Process]:
         return psutil.Process(self.processes[name].pid).children()
 
+    def get_cpu_ms(self, name: str) -> float:
+        """Return the CPU time that the workers of process `name` have used."""
+        cpu_times = [worker.cpu_times() for worker in self.list_workers(name)]
+        return sum(times.user + times.system for times in cpu_times) * 1000
+
     def read_log(self, name: str) -> str:
         return (self.directory / f"{name}.log").read_text()
 
