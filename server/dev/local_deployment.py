@@ -139,6 +139,9 @@ def create_deployment() -> Iterator[LocalDeployment]:
     database_name = f"{postgres.get_database_name(base_url)}_{secrets.token_hex(4)}"
     database_url = postgres.replace_database_name(base_url, database_name)
     with ExitStack() as exit_stack:
+        # SIGTERM raises KeyboardInterrupt, so that a terminated run leaves no process behind.
+        previous_handler = signal.signal(signal.SIGTERM, signal.default_int_handler)
+        exit_stack.callback(signal.signal, signal.SIGTERM, previous_handler)
         directory = Path(exit_stack.enter_context(TemporaryDirectory()))
         postgres.create_database_if_missing(database_url)
         exit_stack.callback(postgres.drop_database, database_url)
