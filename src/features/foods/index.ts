@@ -12,4 +12,5 @@ export { containsTrigger } from './triggerMatching';
 export { normalizePhrase } from './words';
 export { FODMAP_GROUP_IDS, FODMAP_GROUPS, type FodmapGroup } from './fodmapGroups';
 export { LevelBadge } from './LevelBadge';
+export { getMealArtwork } from './mealArtwork';
 export { useCatalog } from './useCatalog';

@@ -13,6 +13,7 @@ import {
   Text,
   Touchable,
 } from '@/design-system';
+import { getMealArtwork, useCatalog } from '@/features/foods';
 import { STOOL_FORM_LABELS, STRESS_LABELS, SYMPTOM_LABELS } from '@/features/symptoms';
 import { useIsOnline, useSyncState } from '@/sync';
 import { formatTime } from '@/time/format';
@@ -61,6 +62,9 @@ function LogEntryRow({ entry, onPress }: { entry: LogEntry; onPress: () => void 
   const styles = useStyles();
   const deleteLog = useDeleteLog();
   const { collection, record } = entry;
+  const { index } = useCatalog();
+  const artwork =
+    collection === 'meals' ? getMealArtwork(index, record) : LOG_KINDS[collection].artwork;
   const { title, details } = describeEntry(entry);
   const subtitle = details.filter(Boolean).join(' · ');
   const deleteEntry = () => deleteLog({ collection, id: record.id });
@@ -84,7 +88,7 @@ function LogEntryRow({ entry, onPress }: { entry: LogEntry; onPress: () => void 
         onPress={onPress}
         style={styles.row}
       >
-        <Artwork name={LOG_KINDS[collection].artwork} />
+        <Artwork name={artwork} />
         <Column isFlexible>
           <Text variant="label" numberOfLines={2}>
             {title}

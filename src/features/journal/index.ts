@@ -3,3 +3,6 @@ export { LogEntryList } from './LogEntryList';
 export { type LogRequest, LogSheet } from './LogSheet';
 export { FrequentMeals } from './meal/FrequentMeals';
 export { useFrequentMeals } from './meal/useFrequentMeals';
+export { TriggerFlagNote } from './meal/TriggerFlagNote';
+export { filterFlagsInMeal, type TriggerFlag } from './meal/triggerFlags';
+export { useTriggerFlags } from './meal/useTriggerFlags';

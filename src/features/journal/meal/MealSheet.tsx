@@ -1,27 +1,25 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { Controller, useForm, useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
-import {
-  capitalizeText,
-  Chip,
-  ChipGroup,
-  FormTextField,
-  IconButton,
-  Section,
-  showToast,
-  TextBox,
-  useField,
-} from '@/design-system';
+import { Column, confirmDiscard, showToast, useField } from '@/design-system';
+import { useCatalog } from '@/features/foods';
 import { type Draft, useAttachmentUri } from '@/sync';
 
 import { LogFormSheet } from '../LogFormSheet';
 import { getInitialLogTime } from '../logTime';
 import { LogTimeField } from '../LogTimeField';
 import { useSaveLog } from '../useLogMutations';
-import { addIngredients } from './ingredients';
-import { mealFormSchema } from './mealForm';
+import { IngredientChips } from './IngredientChips';
+import { IngredientInput } from './IngredientInput';
+import { addIngredients, listUsualNames, removeIngredient } from './ingredients';
+import { LinkedCheck } from './LinkedCheck';
+import { buildMealFormSchema } from './mealForm';
+import { MealNameField } from './MealNameField';
 import { MealPhotoField } from './MealPhotoField';
-import { MEAL_DEFAULTS } from './repeatedMeals';
+import { MEAL_DEFAULTS, type MealTemplate } from './repeatedMeals';
 
 interface MealSheetProps {
   meal: Partial<Draft<'meals'>>;
@@ -29,10 +27,12 @@ interface MealSheetProps {
 }
 
 export function MealSheet({ meal, onClose }: MealSheetProps) {
-  const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(mealFormSchema),
+  const { index } = useCatalog();
+  const initialName = meal.name ?? '';
+  const { control, formState, handleSubmit, setValue } = useForm({
+    resolver: zodResolver(buildMealFormSchema(index)),
     defaultValues: {
-      name: meal.name ?? '',
+      name: initialName,
       ingredients: meal.ingredients ?? [],
       ingredientText: '',
       excludedIngredients: meal.excludedIngredients ?? [],
@@ -42,6 +42,13 @@ export function MealSheet({ meal, onClose }: MealSheetProps) {
   });
   const ingredients = useField(control, 'ingredients');
   const ingredientText = useField(control, 'ingredientText');
+  const excludedIngredients = useField(control, 'excludedIngredients');
+  const currentMeal = {
+    name: useWatch({ control, name: 'name' }),
+    ingredients: ingredients.value,
+    excludedIngredients: excludedIngredients.value,
+  };
+  const [lastSuggestion, setLastSuggestion] = useState<MealTemplate>();
   const time = useField(control, 'time');
   const photo = useField(control, 'photoUri');
   const storedPhotoUri = useAttachmentUri('meals', meal).data;
@@ -60,9 +67,28 @@ export function MealSheet({ meal, onClose }: MealSheetProps) {
       }),
   );
 
-  function addTypedIngredients() {
-    ingredients.onChange(addIngredients(ingredients.value, ingredientText.value));
-    ingredientText.onChange('');
+  /** Replaces the ingredients that came with the previous name, and keeps those the user added. */
+  function applySuggestion(suggestion: MealTemplate) {
+    const replacedNames =
+      lastSuggestion?.ingredients ?? listUsualNames(index, { name: initialName });
+    const addedNames = ingredients.value.filter((name) => !replacedNames.includes(name));
+    setValue('name', suggestion.name, { shouldDirty: true, shouldValidate: true });
+    ingredients.onChange(addIngredients(suggestion.ingredients, addedNames.join()));
+    excludedIngredients.onChange(suggestion.excludedIngredients);
+    setLastSuggestion(suggestion);
+    Keyboard.dismiss();
+  }
+
+  function removeChip(name: string) {
+    const changedMeal = removeIngredient(index, currentMeal, name);
+    ingredients.onChange(changedMeal.ingredients);
+    excludedIngredients.onChange(changedMeal.excludedIngredients);
+  }
+
+  async function openCheck() {
+    if (formState.isDirty && !(await confirmDiscard())) return;
+    onClose();
+    router.push(`/snap-check/${meal.fodmapCheckId}`);
   }
 
   return (
@@ -74,41 +100,34 @@ export function MealSheet({ meal, onClose }: MealSheetProps) {
       onSave={submitForm}
       onClose={onClose}
     >
-      <FormTextField
+      <Controller
         control={control}
         name="name"
-        label="What did you eat?"
-        placeholder="A dish, snack or drink"
-      />
-      <Section title="Ingredients" error={ingredientText.error}>
-        {ingredients.value.length > 0 && (
-          <ChipGroup>
-            {ingredients.value.map((name) => (
-              <Chip
-                key={name}
-                label={capitalizeText(name)}
-                accessibilityLabel={`Remove ${name}`}
-                trailingIcon="close"
-                onPress={() =>
-                  ingredients.onChange(ingredients.value.filter((other) => other !== name))
-                }
-              />
-            ))}
-          </ChipGroup>
+        render={({ field: { ref, value, onChange }, fieldState }) => (
+          <MealNameField
+            ref={ref}
+            value={value}
+            error={fieldState.error?.message}
+            onChange={onChange}
+            onSelect={applySuggestion}
+          />
         )}
-        <TextBox
-          label="Add an ingredient"
-          placeholder="Add an ingredient"
-          value={ingredientText.value}
-          error={ingredientText.error}
-          submitBehavior="submit"
-          onChangeText={ingredientText.onChange}
-          onSubmitEditing={addTypedIngredients}
-          trailing={
-            <IconButton icon="add" color="action" label="Add" onPress={addTypedIngredients} />
-          }
+      />
+      <Column gap="sm">
+        <IngredientInput
+          {...ingredientText}
+          onAdd={(text) => ingredients.onChange(addIngredients(ingredients.value, text))}
         />
-      </Section>
+        <IngredientChips meal={currentMeal} onRemove={removeChip} />
+      </Column>
+      {meal.fodmapCheckId && (
+        <LinkedCheck
+          checkId={meal.fodmapCheckId}
+          mealName={initialName}
+          // A new meal's form is already on top of its check.
+          onOpen={meal.id ? openCheck : undefined}
+        />
+      )}
       <LogTimeField title="When" {...time} />
       <MealPhotoField
         hasPhoto={!!shownPhotoUri || (!isPhotoChanged && !!meal.photoKey)}

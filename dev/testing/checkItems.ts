@@ -1,0 +1,17 @@
+import type { FodmapCheckItem } from '@/api';
+
+export function buildCheckItem(fields: Partial<FodmapCheckItem> = {}): FodmapCheckItem {
+  return {
+    name: 'Rice',
+    description: null,
+    level: 'low',
+    groups: [],
+    ingredients: [],
+    usualIngredients: [],
+    unreadWords: [],
+    conflicts: [],
+    conflictsTriggerIds: [],
+    question: null,
+    ...fields,
+  };
+}
