@@ -1,0 +1,1 @@
+export { FoodCategoryScreen as default } from '@/features/food-guide';

@@ -1,0 +1,130 @@
+import { useState } from 'react';
+
+import type { Food, Meal } from '@/api';
+import {
+  Card,
+  Column,
+  formatCount,
+  ListGroup,
+  ListRow,
+  ListSkeleton,
+  ProgressBar,
+  Row,
+  Section,
+  SegmentedControl,
+  Text,
+  type Tone,
+} from '@/design-system';
+import { containsTrigger, getMealArtwork, resolveContents, useCatalog } from '@/features/foods';
+import { useLocalQuery } from '@/sync';
+import { formatRelativeDate, formatTime } from '@/time/format';
+import { addCalendarDays, getLocalDate } from '@/time/localDate';
+import { useToday } from '@/time/useClock';
+
+import {
+  FLARE_WINDOW_HOURS,
+  type FoodHistory,
+  type MealCounts,
+  readFoodHistory,
+} from './foodHistory';
+
+const RECENT_DAY_COUNT = 90;
+const PERIODS = [
+  { value: 'recent', label: `${RECENT_DAY_COUNT} days` },
+  { value: 'all', label: 'All time' },
+];
+// With fewer meals on either side, one flare would swing a bar by a quarter or more.
+const MIN_COMPARED_MEAL_COUNT = 5;
+
+function CountBar({ label, counts, tone }: { label: string; counts: MealCounts; tone: Tone }) {
+  const { followedCount, mealCount } = counts;
+  return (
+    <Column gap="xs">
+      <Row gap="sm">
+        <Text variant="caption" color="secondary" isFlexible>
+          {label}
+        </Text>
+        <Text variant="captionStrong">{`${followedCount} of ${mealCount}`}</Text>
+      </Row>
+      <ProgressBar label={label} fraction={followedCount / mealCount} tone={tone} />
+    </Column>
+  );
+}
+
+function HistorySummary({ food, history }: { food: Food; history: FoodHistory }) {
+  const { withFood, withoutFood } = history;
+  if (withFood.mealCount === 0) {
+    return (
+      <Card>
+        <Text color="secondary">Not in any meal you logged in this time.</Text>
+      </Card>
+    );
+  }
+  const isComparable =
+    Math.min(withFood.mealCount, withoutFood.mealCount) >= MIN_COMPARED_MEAL_COUNT;
+  return (
+    <Card gap="md">
+      <Column>
+        <Text variant="headline">{`In ${formatCount(withFood.mealCount, 'meal')}`}</Text>
+        <Text variant="caption" color="secondary">
+          {isComparable
+            ? `How often a flare followed within ${FLARE_WINDOW_HOURS} hours`
+            : 'Too few meals to compare with your flares yet.'}
+        </Text>
+      </Column>
+      {isComparable && (
+        <>
+          <CountBar label={`After meals with ${food.name}`} counts={withFood} tone="experiment" />
+          <CountBar label="After other meals" counts={withoutFood} tone="unknown" />
+          <Text variant="caption" color="secondary">
+            {"Counts don't show a cause. Stress and other foods play a part too."}
+          </Text>
+        </>
+      )}
+    </Card>
+  );
+}
+
+interface HistorySectionProps {
+  food: Food;
+  onOpenMeal: (meal: Meal) => void;
+}
+
+export function HistorySection({ food, onOpenMeal }: HistorySectionProps) {
+  const { data: catalog, index } = useCatalog();
+  const today = useToday();
+  const [period, setPeriod] = useState('recent');
+  const fromDate = period === 'all' ? undefined : addCalendarDays(today, 1 - RECENT_DAY_COUNT);
+  const hasFood = (meal: Meal) => containsTrigger(index, resolveContents(index, meal), food.name);
+  const { data: history, isPlaceholderData } = useLocalQuery({
+    key: ['food-history', catalog?.version, food.name, fromDate, today],
+    collections: ['meals', 'flares'],
+    read: (records) => readFoodHistory(records, hasFood, { fromDate, toDate: today }),
+    shouldKeepPrevious: true,
+  });
+
+  function formatMealTime({ eatenAt, utcOffsetMinutes }: Meal): string {
+    const date = formatRelativeDate(getLocalDate(eatenAt, utcOffsetMinutes), today);
+    return `${date} · ${formatTime(eatenAt, utcOffsetMinutes)}`;
+  }
+
+  return (
+    <Section title="Your history" detail={isPlaceholderData ? 'Counting…' : undefined}>
+      <SegmentedControl label="Period" options={PERIODS} value={period} onChange={setPeriod} />
+      {history ? <HistorySummary food={food} history={history} /> : <ListSkeleton rowCount={2} />}
+      {!!history?.recentMeals.length && (
+        <ListGroup>
+          {history.recentMeals.map((meal) => (
+            <ListRow
+              key={meal.id}
+              artwork={getMealArtwork(index, meal)}
+              title={meal.name}
+              subtitle={formatMealTime(meal)}
+              onPress={() => onOpenMeal(meal)}
+            />
+          ))}
+        </ListGroup>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,58 @@
+import type { Meal } from '@/api';
+import type { RecordStore } from '@/sync';
+import { addCalendarDays, HOUR_MS, type LocalDate } from '@/time/localDate';
+
+export const FLARE_WINDOW_HOURS = 24;
+const PAGE_DAY_COUNT = 30;
+const RECENT_MEAL_COUNT = 3;
+
+export interface MealCounts {
+  mealCount: number;
+  /** How many of them a flare followed within FLARE_WINDOW_HOURS. */
+  followedCount: number;
+}
+
+export interface FoodHistory {
+  withFood: MealCounts;
+  withoutFood: MealCounts;
+  /** The latest meals with the food, newest first. */
+  recentMeals: Meal[];
+}
+
+function isFollowedByFlare(meal: Meal, flareTimesMs: number[]): boolean {
+  const startMs = Date.parse(meal.eatenAt);
+  const endMs = startMs + FLARE_WINDOW_HOURS * HOUR_MS;
+  return flareTimesMs.some((timeMs) => startMs < timeMs && timeMs <= endMs);
+}
+
+/**
+ * Counts the meals with and without a food. Without `fromDate` it starts at the first meal.
+ *
+ * Meals are read a page at a time, so that matching years of them never blocks the screen.
+ */
+export async function readFoodHistory(
+  records: Pick<RecordStore, 'listRecords' | 'listDates'>,
+  hasFood: (meal: Meal) => boolean,
+  range: { fromDate?: LocalDate; toDate: LocalDate },
+): Promise<FoodHistory> {
+  const firstDate = range.fromDate ?? (await records.listDates('meals', 1))[0] ?? range.toDate;
+  const flares = await records.listRecords('flares', { fromDate: firstDate });
+  const flareTimesMs = flares.map((flare) => Date.parse(flare.startedAt));
+  const withFood = { mealCount: 0, followedCount: 0 };
+  const withoutFood = { mealCount: 0, followedCount: 0 };
+  const matchingMeals: Meal[] = [];
+
+  let fromDate = firstDate;
+  while (fromDate <= range.toDate) {
+    const toDate = addCalendarDays(fromDate, PAGE_DAY_COUNT - 1);
+    for (const meal of await records.listRecords('meals', { fromDate, toDate })) {
+      const isMatch = hasFood(meal);
+      const counts = isMatch ? withFood : withoutFood;
+      counts.mealCount += 1;
+      if (isFollowedByFlare(meal, flareTimesMs)) counts.followedCount += 1;
+      if (isMatch) matchingMeals.push(meal);
+    }
+    fromDate = addCalendarDays(toDate, 1);
+  }
+  return { withFood, withoutFood, recentMeals: matchingMeals.slice(-RECENT_MEAL_COUNT).reverse() };
+}

@@ -1,0 +1,3 @@
+export { FoodScreen } from './food/FoodScreen';
+export { FoodCategoryScreen } from './search/FoodCategoryScreen';
+export { FoodSearchScreen } from './search/FoodSearchScreen';
