@@ -1,0 +1,1 @@
+export { MealIdeasScreen as default } from '@/features/meal-ideas';

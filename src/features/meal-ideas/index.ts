@@ -1,0 +1,2 @@
+export { MealIdeasScreen } from './MealIdeasScreen';
+export { RecipeScreen } from './RecipeScreen';

@@ -1,0 +1,51 @@
+import type { Meal, Recipe } from '@/api';
+import {
+  containsTrigger,
+  type FoodIndex,
+  normalizePhrase,
+  resolveContents,
+} from '@/features/foods';
+
+function listIngredientNames(recipe: Recipe): string[] {
+  return [...new Set(recipe.ingredients.map(({ name }) => name))];
+}
+
+/**
+ * Returns the `triggerNames` that exclude `recipe`: as a substring of an ingredient's name, or
+ * through the catalog's aliases, sources, groups and tags.
+ */
+export function listRecipeConflicts(
+  index: FoodIndex,
+  recipe: Recipe,
+  triggerNames: readonly string[],
+): string[] {
+  const ingredients = listIngredientNames(recipe);
+  const ingredientText = ingredients.map(normalizePhrase).join('\n');
+  const contents = resolveContents(index, { name: '', ingredients });
+  return triggerNames.filter((triggerName) => {
+    const phrase = normalizePhrase(triggerName);
+    const isSubstring = phrase !== '' && ingredientText.includes(phrase);
+    return isSubstring || containsTrigger(index, contents, triggerName);
+  });
+}
+
+/** Excludes what the title implies and the recipe lacks, such as the onion of a ragù. */
+export function buildRecipeMeal(
+  index: FoodIndex,
+  recipe: Recipe,
+): Pick<Meal, 'name' | 'ingredients' | 'excludedIngredients' | 'source' | 'recipeId'> {
+  const ingredients = listIngredientNames(recipe);
+  const used = resolveContents(index, { name: '', ingredients });
+  const usedNames = [...used.statedFoods, ...used.usualFoods].map((food) => food.name);
+  const implied = resolveContents(index, { name: recipe.title });
+  const excludedIngredients = [...implied.statedFoods, ...implied.usualFoods]
+    .filter((food) => !food.isDish && !usedNames.includes(food.name))
+    .map((food) => food.name);
+  return {
+    name: recipe.title,
+    ingredients,
+    excludedIngredients,
+    source: 'recipe',
+    recipeId: recipe.id,
+  };
+}
