@@ -14,6 +14,7 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
   'until-async',
   'uuid',
+  'yaml',
 ];
 
 module.exports = {

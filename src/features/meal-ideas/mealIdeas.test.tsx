@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { http, HttpResponse } from 'msw';
 
@@ -102,6 +102,15 @@ describe('Meal ideas', () => {
 
 describe('Recipe', () => {
   const path = '/meal-ideas/Bolognese';
+
+  it('opens from a meal that was logged from it', async () => {
+    await renderIdeas({ path: '/', records: [buildRecord('meals', { recipeId: 'Bolognese' })] });
+    fireEvent.press(await screen.findByHintText('Opens this entry to edit it'));
+
+    await pressControl('Open recipe');
+
+    expect(await screen.findByText('Serves 2')).toBeVisible();
+  });
 
   it('ticks an ingredient', async () => {
     await renderIdeas({ path });

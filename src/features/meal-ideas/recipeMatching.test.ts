@@ -32,6 +32,10 @@ describe('listRecipeConflicts', () => {
     expect(isExcluded('rice', triggerName)).toBe(false);
   });
 
+  it('matches a tag that only the title has', () => {
+    expect(listRecipeConflicts(index, buildRecipe('Fritters'), ['fatty'])).toEqual(['fatty']);
+  });
+
   it('leaves at least 45 recipes with all six groups suspected', () => {
     const remaining = recipes.filter(
       (recipe) => listRecipeConflicts(index, recipe, FODMAP_GROUP_IDS).length === 0,
@@ -42,27 +46,16 @@ describe('listRecipeConflicts', () => {
 });
 
 describe('buildRecipeMeal', () => {
-  it("resolves to exactly the foods of each recipe's ingredients", () => {
-    const meals = recipes.map((recipe) => buildRecipeMeal(index, recipe));
+  const meals = recipes.map((recipe) => buildRecipeMeal(index, recipe));
+  const untitledMeals = meals.map(({ ingredients }) => ({ name: '', ingredients }));
 
-    expect(meals.map((meal) => [meal.name, ...listPlainFoodNames(meal)].join())).toEqual(
-      meals.map(({ name, ingredients }) =>
-        [name, ...listPlainFoodNames({ name: '', ingredients })].join(),
-      ),
-    );
+  it('adds no food through the title of any recipe', () => {
+    expect(meals.map(listPlainFoodNames)).toEqual(untitledMeals.map(listPlainFoodNames));
   });
 
-  it("has only the groups and tags of each recipe's ingredients", () => {
-    const meals = recipes.map((recipe) => buildRecipeMeal(index, recipe));
-    const listClassIds = (meal: MealText) => {
-      const { groups, tags } = resolveContents(index, meal);
-      return [...groups, ...tags];
-    };
+  it('adds no FODMAP group through the title of any recipe', () => {
+    const listGroups = (meal: MealText) => resolveContents(index, meal).groups;
 
-    expect(meals.map((meal) => [meal.name, ...listClassIds(meal)].join())).toEqual(
-      meals.map(({ name, ingredients }) =>
-        [name, ...listClassIds({ name: '', ingredients })].join(),
-      ),
-    );
+    expect(meals.map(listGroups)).toEqual(untitledMeals.map(listGroups));
   });
 });

@@ -6,22 +6,18 @@ import {
   resolveContents,
 } from '@/features/foods';
 
-function listIngredientNames(recipe: Recipe): string[] {
-  return [...new Set(recipe.ingredients.map(({ name }) => name))];
-}
-
 /**
  * Returns the `triggerNames` that exclude `recipe`: as a substring of an ingredient's name, or
- * through the catalog's aliases, sources, groups and tags.
+ * because the logged meal would contain them by alias, source, group or tag.
  */
 export function listRecipeConflicts(
   index: FoodIndex,
   recipe: Recipe,
   triggerNames: readonly string[],
 ): string[] {
-  const ingredients = listIngredientNames(recipe);
-  const ingredientText = ingredients.map(normalizePhrase).join('\n');
-  const contents = resolveContents(index, { name: '', ingredients });
+  const meal = buildRecipeMeal(index, recipe);
+  const ingredientText = meal.ingredients.map(normalizePhrase).join('\n');
+  const contents = resolveContents(index, meal);
   return triggerNames.filter((triggerName) => {
     const phrase = normalizePhrase(triggerName);
     const isSubstring = phrase !== '' && ingredientText.includes(phrase);
@@ -34,7 +30,7 @@ export function buildRecipeMeal(
   index: FoodIndex,
   recipe: Recipe,
 ): Pick<Meal, 'name' | 'ingredients' | 'excludedIngredients' | 'source' | 'recipeId'> {
-  const ingredients = listIngredientNames(recipe);
+  const ingredients = [...new Set(recipe.ingredients.map(({ name }) => name))];
   const used = resolveContents(index, { name: '', ingredients });
   const usedNames = [...used.statedFoods, ...used.usualFoods].map((food) => food.name);
   const implied = resolveContents(index, { name: recipe.title });

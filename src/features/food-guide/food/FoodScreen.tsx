@@ -7,7 +7,6 @@ import {
   Button,
   capitalizeText,
   Column,
-  formatList,
   FramedArtwork,
   Screen,
   StateMessage,
@@ -28,25 +27,13 @@ import {
 import { HistorySection } from './HistorySection';
 import { PlaybookSection } from './PlaybookSection';
 
-const MAX_ALIAS_COUNT = 3;
-
 function FoodHeading({ food }: { food: Food }) {
-  const aliases = food.aliases
-    .filter((alias) => !alias.includes(food.name))
-    .slice(0, MAX_ALIAS_COUNT);
   return (
     <Column gap="sm" align="center">
       <FramedArtwork name={food.artwork} size="hero" />
-      <Column>
-        <Text role="heading" variant="heading" align="center">
-          {capitalizeText(food.name)}
-        </Text>
-        {aliases.length > 0 && (
-          <Text variant="caption" color="secondary" align="center">
-            {`Also ${formatList(aliases)}`}
-          </Text>
-        )}
-      </Column>
+      <Text role="heading" variant="heading" align="center">
+        {capitalizeText(food.name)}
+      </Text>
       <Badge label={`${capitalizeText(food.level)} FODMAP`} tone={food.level} />
     </Column>
   );

@@ -113,7 +113,7 @@ export function TagSection({ index, food }: FoodSectionProps) {
   const tags = food.tags.flatMap((id) => index.tags.get(id) ?? []);
   if (tags.length === 0) return null;
   return (
-    <Section title="Other common triggers in it">
+    <Section title="Other common triggers">
       <ListGroup>
         {tags.map(({ id, label, description }) => (
           <ListRow

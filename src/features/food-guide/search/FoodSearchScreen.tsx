@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -67,6 +67,10 @@ export function FoodSearchScreen() {
   const query = useDeferredValue(text.trim());
   // Builds the search table, so that the first keystroke doesn't wait for it.
   useEffect(() => void searchFoods(index, ''), [index]);
+  const scrollViewRef = useRef<ScrollView>(null);
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [query]);
 
   return (
     <Screen title="Foods" isScrollable={false}>
@@ -95,6 +99,7 @@ export function FoodSearchScreen() {
         />
       </View>
       <ScrollView
+        ref={scrollViewRef}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}

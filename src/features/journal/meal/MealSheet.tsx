@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
-import { Column, confirmDiscard, showToast, useField } from '@/design-system';
+import { Button, Column, confirmDiscard, showToast, useField } from '@/design-system';
 import { useCatalog } from '@/features/foods';
 import { type Draft, useAttachmentUri } from '@/sync';
 
@@ -85,10 +85,10 @@ export function MealSheet({ meal, onClose }: MealSheetProps) {
     excludedIngredients.onChange(changedMeal.excludedIngredients);
   }
 
-  async function openCheck() {
+  async function closeAndNavigate(path: string) {
     if (formState.isDirty && !(await confirmDiscard())) return;
     onClose();
-    router.push(`/snap-check/${meal.fodmapCheckId}`);
+    router.push(path);
   }
 
   return (
@@ -119,13 +119,21 @@ export function MealSheet({ meal, onClose }: MealSheetProps) {
           onAdd={(text) => ingredients.onChange(addIngredients(ingredients.value, text))}
         />
         <IngredientChips meal={currentMeal} onRemove={removeChip} />
+        {meal.id && meal.recipeId && (
+          <Button
+            variant="link"
+            icon="menu-book"
+            label="Open recipe"
+            onPress={() => closeAndNavigate(`/meal-ideas/${meal.recipeId}`)}
+          />
+        )}
       </Column>
       {meal.fodmapCheckId && (
         <LinkedCheck
           checkId={meal.fodmapCheckId}
           mealName={initialName}
           // A new meal's form is already on top of its check.
-          onOpen={meal.id ? openCheck : undefined}
+          onOpen={meal.id ? () => closeAndNavigate(`/snap-check/${meal.fodmapCheckId}`) : undefined}
         />
       )}
       <LogTimeField title="When" {...time} />

@@ -66,6 +66,12 @@ it('excludes a removed ingredient that the name states', () => {
   expect(containsTrigger(index, resolveContents(index, meal), 'garlic')).toBe(false);
 });
 
+it('excludes a removed ingredient that a listed sauce usually has', () => {
+  const meal = removeIngredient(index, buildMeal('Lunch', ['pesto', 'garlic']), 'garlic');
+
+  expect(meal.excludedIngredients).toEqual(['garlic']);
+});
+
 it('does not exclude a removed ingredient that the name does not imply', () => {
   expect(removeIngredient(index, buildMeal('Lunch', ['rice']), 'rice')).toEqual(buildMeal('Lunch'));
 });

@@ -42,16 +42,20 @@ export function listUsualNames(index: FoodIndex, meal: MealText): string[] {
   return listUsualIngredients(index, meal).map((food) => food.name);
 }
 
-/** Removes one ingredient, and excludes it if the meal's name would bring it back. */
+/** Removes one ingredient, and excludes it if the name or a listed sauce would bring it back. */
 export function removeIngredient(
   index: FoodIndex,
   meal: MealTemplate,
   removedName: string,
 ): MealTemplate {
   const ingredients = meal.ingredients.filter((name) => name !== removedName);
-  if (!containsTrigger(index, resolveContents(index, { name: meal.name }), removedName)) {
-    return { ...meal, ingredients };
-  }
+  const isInName = containsTrigger(index, resolveContents(index, { name: meal.name }), removedName);
+  const removedFood = findFood(index, removedName);
+  const isInListedDish = resolveContents(index, { name: '', ingredients }).usualFoods.some(
+    (food) => food.name === removedFood?.name,
+  );
+  if (!isInName && !isInListedDish) return { ...meal, ingredients };
+
   const excludedIngredients = addIngredients(meal.excludedIngredients, removedName);
   // Excluding "onion" also drops a usual "spring onion", which is listed so that it stays.
   const remainingNames = listUsualNames(index, { ...meal, excludedIngredients });
