@@ -3,6 +3,7 @@ export { Badge } from './components/Badge';
 export { type Action, Button, IconButton } from './components/Button';
 export { Callout, Card } from './components/Card';
 export { Chip, ChipGroup } from './components/Chip';
+export { CountBar } from './components/CountBar';
 export { closeDialog, confirmAction, confirmDiscard, DialogHost } from './components/Dialog';
 export { FormTextField, type FormTextFieldProps } from './components/FormTextField';
 export { Icon, type IconName } from './components/Icon';
