@@ -1,0 +1,2 @@
+export { PlaybookScreen } from './PlaybookScreen';
+export { TriggerScreen } from './TriggerScreen';
