@@ -20,6 +20,15 @@ OTHER_FOOD_PRIOR = 0.005
 DISH_PRIOR = 0.002
 
 UNKNOWN_FOOD_ARTWORK = "fork-and-knife-with-plate"
+# The same artwork as in the app's fodmapGroups.ts.
+GROUP_ARTWORK: dict[FodmapGroup, str] = {
+    "fructans": "bread",
+    "gos": "beans",
+    "lactose": "glass-of-milk",
+    "fructose": "honey-pot",
+    "sorbitol": "peach",
+    "mannitol": "brown-mushroom",
+}
 
 
 @dataclass(frozen=True)
@@ -65,30 +74,26 @@ def build_candidate(name: str) -> Candidate:
     )
 
 
-def get_example_artwork(trigger_class: CatalogGroup | CatalogTag) -> str:
-    food = load_catalog().find_food(trigger_class.examples[0])
-    return food.artwork if food else UNKNOWN_FOOD_ARTWORK
-
-
 def build_group_candidate(group: CatalogGroup) -> Candidate:
     return Candidate(
         key=group.id,
         kind="group",
         name=group.id,
         label=group.label,
-        artwork=get_example_artwork(group),
+        artwork=GROUP_ARTWORK[group.id],
         prior=GROUP_PRIOR,
         fodmap_group=group.id,
     )
 
 
 def build_tag_candidate(tag: CatalogTag) -> Candidate:
+    example = load_catalog().find_food(tag.examples[0])
     return Candidate(
         key=tag.id,
         kind="food",
         name=tag.label.lower(),
         label=tag.label,
-        artwork=get_example_artwork(tag),
+        artwork=example.artwork if example else UNKNOWN_FOOD_ARTWORK,
         prior=TAG_PRIOR,
     )
 

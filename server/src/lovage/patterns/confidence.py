@@ -4,7 +4,7 @@ from lovage.patterns.schemas import Confidence, FlareCounts
 
 # Too weak for a finding, but enough to suggest an experiment.
 LEAD_PROBABILITY = 0.35
-POSSIBLE_PROBABILITY = 0.6
+POSSIBLE_PROBABILITY = 0.55
 LIKELY_PROBABILITY = 0.9
 
 
