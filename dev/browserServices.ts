@@ -5,6 +5,8 @@ import { Asset } from 'expo-asset';
 import * as indexedDb from 'idb-keyval';
 
 import { BrowserDateTimeInput } from './fakes/BrowserDateTimeInput';
+import { BrowserHtmlView, BrowserPdfView } from './fakes/browserDocumentViews';
+import { browserSharing } from './fakes/browserSharing';
 import { createFakeFiles } from './fakes/fakeFiles';
 import { createFakeServices } from './fakes/fakeServices';
 import { createFakeSettings, FAKE_SETTINGS_KEY } from './fakes/fakeSettings';
@@ -26,12 +28,15 @@ export function createBrowserServices(apiUrl: string): Services {
     apiUrl,
     DateTimeInput: BrowserDateTimeInput,
     files: createFakeFiles({ ...indexedDb, delete: indexedDb.del }),
+    HtmlView: BrowserHtmlView,
     liveUpdates: createLiveUpdates(apiUrl),
+    PdfView: BrowserPdfView,
     secureStore: {
       getItem: async (key) => localStorage.getItem(key),
       setItem: async (key, value) => localStorage.setItem(key, value),
       deleteItem: async (key) => localStorage.removeItem(key),
     },
+    sharing: browserSharing,
     sqlite: nativeSqlite,
   };
 }

@@ -1,5 +1,7 @@
 import type { FileService } from '@/services/files';
 
+import { decodeDataUri, encodeDataUri } from './dataUris';
+
 /** Maps a path to its content as a data: URI. A Map fits, and so does IndexedDB. */
 interface FileStore {
   get(path: string): string | undefined | Promise<string | undefined>;
@@ -13,8 +15,7 @@ async function fetchDataUri(uri: string, init?: RequestInit): Promise<string> {
   const response = await fetch(uri, init);
   if (!response.ok) throw new Error(`GET ${uri} returned status ${response.status}`);
   const bytes = new Uint8Array(await response.arrayBuffer());
-  const base64 = btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
-  return `data:${response.headers.get('Content-Type')};base64,${base64}`;
+  return encodeDataUri(bytes, response.headers.get('Content-Type'));
 }
 
 export function createFakeFiles(store: FileStore): FileService {
@@ -32,6 +33,13 @@ export function createFakeFiles(store: FileStore): FileService {
     async copyFile(sourceUri, path) {
       await store.set(path, await fetchDataUri(sourceUri));
     },
+    async writeTextFile(path, text) {
+      await store.set(path, encodeDataUri(new TextEncoder().encode(text), 'text/plain'));
+    },
+    async readTextFile(path) {
+      const dataUri = await store.get(path);
+      return dataUri ? new TextDecoder().decode(decodeDataUri(dataUri)) : null;
+    },
     async downloadFile(url, path, { headers, onProgress, signal }) {
       const dataUri = await fetchDataUri(url, { headers, signal });
       onProgress?.(1);
@@ -39,9 +47,7 @@ export function createFakeFiles(store: FileStore): FileService {
       return dataUri;
     },
     async readFormPart(uri) {
-      const [, base64 = ''] = (await fetchDataUri(uri)).split(',');
-      const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
-      return new File([bytes], 'upload');
+      return new File([decodeDataUri(await fetchDataUri(uri))], 'upload');
     },
     async deleteFile(path) {
       await store.delete(path);

@@ -4,6 +4,7 @@ import { TextInput } from 'react-native';
 
 import { FakeBillingService } from './FakeBillingService';
 import { createFakePhotos } from './fakePhotos';
+import { fakePrint } from './fakePrint';
 import { createFakeReminders } from './fakeReminders';
 import type { FakeSettingsStore } from './fakeSettings';
 import { createFakeSpeech } from './fakeSpeech';
@@ -21,6 +22,7 @@ export function createFakeServices(settings: FakeSettingsStore) {
     },
     openSystemSettings: async () => showToast("On a phone, this opens the system's settings"),
     photos: createFakePhotos(settings),
+    print: fakePrint,
     reminders: createFakeReminders(settings),
     SheetTextInput: TextInput,
     speech: createFakeSpeech(settings),

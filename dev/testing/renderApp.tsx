@@ -13,7 +13,7 @@ import {
 } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { http, type HttpHandler, HttpResponse } from 'msw';
-import { TextInput } from 'react-native';
+import { Text, TextInput } from 'react-native';
 
 import { API_URL, FakeApi, mockServer } from './FakeApi';
 import { createMemorySqlite } from './memorySqlite';
@@ -66,11 +66,17 @@ function createTestServices(settings: FakeSettingsStore) {
       <TextInput aria-label={label} value={value} onChangeText={onChange} />
     ),
     files: createFakeFiles(new Map()),
+    HtmlView: ({ label, html }) => <Text aria-label={label}>{html}</Text>,
     liveUpdates: { watchRevisions: () => () => undefined },
+    PdfView: ({ label, uri }) => <Text aria-label={label}>{uri}</Text>,
     secureStore: {
       getItem: async (key) => secureItems.get(key) ?? null,
       setItem: async (key, value) => void secureItems.set(key, value),
       deleteItem: async (key) => void secureItems.delete(key),
+    },
+    sharing: {
+      shareFile: jest.fn(async () => undefined),
+      saveFile: jest.fn(async () => 'saved' as const),
     },
     sqlite: createMemorySqlite(),
   } satisfies Services;

@@ -13,6 +13,10 @@ export interface FileService {
   findUri(path: string): Promise<string | null>;
   listFileNames(directoryPath: string): Promise<string[]>;
   copyFile(sourceUri: string, path: string): Promise<void>;
+  /** Creates or replaces the file at `path`, in UTF-8. */
+  writeTextFile(path: string, text: string): Promise<void>;
+  /** Returns null if there is no file at `path`. */
+  readTextFile(path: string): Promise<string | null>;
   /** Returns the file's URI. Nothing is left at `path` unless the download completes. */
   downloadFile(url: string, path: string, options: DownloadOptions): Promise<string>;
   /** Returns the file at `uri` as a named part that FormData can send. */
@@ -38,6 +42,13 @@ export const nativeFiles: FileService = {
   },
   async copyFile(sourceUri, path) {
     await new File(sourceUri).copy(prepareDestination(path), { overwrite: true });
+  },
+  async writeTextFile(path, text) {
+    prepareDestination(path).write(text);
+  },
+  async readTextFile(path) {
+    const file = new File(Paths.document, path);
+    return file.exists ? file.text() : null;
   },
   async downloadFile(url, path, { headers, onProgress, signal }) {
     // Android streams into the destination, so an interrupted download leaves a partial file.

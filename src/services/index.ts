@@ -5,12 +5,15 @@ import type { TextInputProps } from 'react-native';
 
 import type { BillingService } from './billing';
 import type { DateTimeInputProps } from './DateTimeInput';
+import type { HtmlViewProps, PdfViewProps } from './documentViews';
 import type { FileService } from './files';
 import type { LiveUpdatesService } from './liveUpdates';
 import type { NetworkService } from './network';
 import type { PhotoService } from './photos';
+import type { PrintService } from './print';
 import type { ReminderService } from './reminders';
 import type { SecureStoreService } from './secureStore';
+import type { SharingService } from './sharing';
 import type { SpeechService } from './speech';
 import type { SqliteService } from './sqlite';
 
@@ -20,12 +23,16 @@ export interface Services {
   createUuid: () => string;
   DateTimeInput: ComponentType<DateTimeInputProps>;
   files: FileService;
+  HtmlView: ComponentType<HtmlViewProps>;
   liveUpdates: LiveUpdatesService;
   network: NetworkService;
   openSystemSettings: () => Promise<void>;
+  PdfView: ComponentType<PdfViewProps>;
   photos: PhotoService;
+  print: PrintService;
   reminders: ReminderService;
   secureStore: SecureStoreService;
+  sharing: SharingService;
   SheetTextInput: ComponentType<TextInputProps>;
   speech: SpeechService;
   sqlite: SqliteService;

@@ -5,12 +5,15 @@ import { openSettings } from 'expo-linking';
 import type { Services } from '.';
 import { serverBilling } from './billing';
 import { NativeDateTimeInput } from './DateTimeInput';
+import { NativeHtmlView, NativePdfView } from './documentViews';
 import { nativeFiles } from './files';
 import { createLiveUpdates } from './liveUpdates';
 import { nativeNetwork } from './network';
 import { nativePhotos } from './photos';
+import { nativePrint } from './print';
 import { nativeReminders } from './reminders';
 import { nativeSecureStore } from './secureStore';
+import { nativeSharing } from './sharing';
 import { nativeSpeech } from './speech';
 import { nativeSqlite } from './sqlite';
 
@@ -21,12 +24,16 @@ export function createNativeServices(apiUrl: string): Services {
     createUuid: randomUUID,
     DateTimeInput: NativeDateTimeInput,
     files: nativeFiles,
+    HtmlView: NativeHtmlView,
     liveUpdates: createLiveUpdates(apiUrl),
     network: nativeNetwork,
     openSystemSettings: openSettings,
+    PdfView: NativePdfView,
     photos: nativePhotos,
+    print: nativePrint,
     reminders: nativeReminders,
     secureStore: nativeSecureStore,
+    sharing: nativeSharing,
     SheetTextInput: BottomSheetTextInput,
     speech: nativeSpeech,
     sqlite: nativeSqlite,

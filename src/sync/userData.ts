@@ -20,6 +20,8 @@ export interface UserData {
   database: Database;
   records: RecordStore;
   sync: SyncEngine;
+  /** The FileService directory of this user's files, which `eraseUserData` deletes. */
+  directoryPath: string;
   /** Copies of the photos and PDFs of records. Unreferenced ones are deleted at launch. */
   attachments: MediaFiles;
   /** Files that stay until the user removes them, such as meditation audio. */
@@ -54,8 +56,9 @@ export async function openUserData(
   // A client of its own, so that this user's queue can never be sent with another user's token.
   const client = configureClient(createClient(), { baseUrl: apiUrl, token, onUnauthorized });
   const mediaAccess = { files, client, apiUrl, token };
-  const attachments = new MediaFiles(`${getDirectoryPath(userId)}/attachments`, mediaAccess);
-  const downloads = new MediaFiles(`${getDirectoryPath(userId)}/downloads`, mediaAccess);
+  const directoryPath = getDirectoryPath(userId);
+  const attachments = new MediaFiles(`${directoryPath}/attachments`, mediaAccess);
+  const downloads = new MediaFiles(`${directoryPath}/downloads`, mediaAccess);
 
   const context: SyncContext = {
     userId,
@@ -80,6 +83,7 @@ export async function openUserData(
     database,
     records,
     sync,
+    directoryPath,
     attachments,
     downloads,
     loadAttachmentUri: (collection, record) => loadAttachmentUri(context, collection, record),
