@@ -1,0 +1,2 @@
+export { ReportPreviewScreen } from './ReportPreviewScreen';
+export { ReportScreen } from './ReportScreen';
