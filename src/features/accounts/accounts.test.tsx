@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
-import { API_URL, fillField, mockServer, pressControl, renderApp } from '../../../dev/testing';
+import { fillField, mockServer, pressControl, renderApp } from '../../../dev/testing';
 
 async function submitSignIn() {
   await pressControl('Sign in');
