@@ -1,9 +1,9 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
-import { Switch, View } from 'react-native';
+import { View } from 'react-native';
 
+import { playSelectionHaptic } from '../haptics';
 import { radius, spacing } from '../tokens/metrics';
-import { lightTheme } from '../tokens/theme';
-import { createStyles, useTheme } from '../useTheme';
+import { createStyles } from '../useTheme';
 import { Artwork } from './Artwork';
 import { Icon, type IconName } from './Icon';
 import { Column, Divider } from './Layout';
@@ -79,21 +79,25 @@ interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'artw
   onChange: (isOn: boolean) => void;
 }
 
+/** The whole row is the switch, so that it is a large target and one stop for a screen reader. */
 export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
-  const { colors, tones } = useTheme();
+  const styles = useStyles();
+  const indicator = (
+    <View style={[styles.switchTrack, isOn && styles.enabledSwitchTrack]}>
+      <View style={[styles.switchThumb, isOn && styles.enabledSwitchThumb]} />
+    </View>
+  );
   return (
-    <ListRow
-      {...rowProps}
-      trailing={
-        <Switch
-          aria-label={rowProps.title}
-          value={isOn}
-          onValueChange={onChange}
-          trackColor={{ false: colors.outline, true: tones.low.graphic }}
-          thumbColor={lightTheme.colors.card}
-        />
-      }
-    />
+    <Touchable
+      role="switch"
+      aria-checked={isOn}
+      onPress={() => {
+        playSelectionHaptic();
+        onChange(!isOn);
+      }}
+    >
+      <ListRow {...rowProps} trailing={indicator} />
+    </Touchable>
   );
 }
 
@@ -108,4 +112,18 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: spacing.lg,
   },
   value: { maxWidth: '45%' },
+  switchTrack: {
+    width: 50,
+    padding: spacing.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.track,
+  },
+  enabledSwitchTrack: { alignItems: 'flex-end', backgroundColor: colors.action },
+  switchThumb: {
+    width: 22,
+    height: 22,
+    borderRadius: radius.pill,
+    backgroundColor: colors.secondary,
+  },
+  enabledSwitchThumb: { backgroundColor: colors.onAction },
 }));
