@@ -1,0 +1,11 @@
+from alembic.autogenerate import compare_metadata
+from alembic.migration import MigrationContext
+
+from lovage.database import db
+
+
+def test_migrations_produce_the_schema_of_the_models(app):
+    with app.app_context():
+        context = MigrationContext.configure(db.session.connection())
+
+        assert compare_metadata(context, db.metadata) == []
