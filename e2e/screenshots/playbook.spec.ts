@@ -1,42 +1,28 @@
-import { getPhase } from '@/features/experiments/schedule';
-import { addCalendarDays, getLocalDate } from '@/time/localDate';
+import type { Trigger } from '@/api';
 
+import { buildExperiment, TRIGGER_SEVERITIES } from '../../dev/testing/experiments';
 import { API_URL, buildRecord, test } from '../support';
 import { buildOnionDiary } from '../support/onionDiary';
 
-function buildExperiment(triggerId: string, daysAgo: number, severities: number[]) {
-  const startDate = addCalendarDays(getLocalDate(new Date()), -daysAgo);
-  const experiment = buildRecord('experiments', { triggerId, startDate });
-  const checkIns = severities.map((severity, index) =>
-    buildRecord('experiment-days', {
-      experimentId: experiment.id,
-      dayIndex: index + 1,
-      phase: getPhase(index + 1),
-      severity,
-    }),
-  );
-  return [experiment, ...checkIns];
+function buildTestedTrigger(fields: Partial<Trigger>, dayIndex: number, severities: number[]) {
+  const [trigger, ...experimentRecords] = buildExperiment({ dayIndex, severities }).records;
+  return [buildRecord('triggers', { id: trigger?.id, ...fields }), ...experimentRecords];
 }
 
 function buildPlaybook() {
-  const garlic = buildRecord('triggers', {
+  const garlic = {
     status: 'confirmed',
     fodmapGroup: 'fructans',
     evidence: 'Garlic-infused oil is fine. Raw is the worst, even a little in a dressing.',
-  });
-  const apple = buildRecord('triggers', { name: 'apple', status: 'tolerated' });
-  const milk = buildRecord('triggers', { name: 'milk', fodmapGroup: 'lactose' });
+  } as const;
   const groups = (['gos', 'fructose', 'sorbitol', 'mannitol'] as const).map((name) =>
     buildRecord('triggers', { name, fodmapGroup: name, status: 'untested' }),
   );
   return [
-    garlic,
-    apple,
-    milk,
     ...groups,
-    ...buildExperiment(apple.id, 30, [2, 2, 2, 2, 2, 2, 2]),
-    ...buildExperiment(garlic.id, 14, [2, 2, 2, 5, 5, 4, 4]),
-    ...buildExperiment(milk.id, 3, [2, 3, 2]),
+    ...buildTestedTrigger({ name: 'apple', status: 'tolerated' }, 30, [2, 2, 2, 2, 2, 2, 2]),
+    ...buildTestedTrigger(garlic, 14, TRIGGER_SEVERITIES),
+    ...buildTestedTrigger({ name: 'milk', fodmapGroup: 'lactose' }, 4, [2, 3, 2]),
   ];
 }
 

@@ -1,22 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import type { Trigger } from '@/api';
-import { getPhase } from '@/features/experiments';
 
 import { buildRecord, fillField, pressControl, renderApp, setClock } from '../../../dev/testing';
+import { buildExperiment, TRIGGER_SEVERITIES } from '../../../dev/testing/experiments';
 
 const NAME_LABEL = 'Food, drink or FODMAP group';
 
 beforeEach(() => setClock('2027-01-20T12:00:00Z'));
-
-function buildExperiment(triggerId: string, startDate: string, severities: number[]) {
-  const experiment = buildRecord('experiments', { triggerId, startDate });
-  const checkIns = severities.map((severity, index) => {
-    const day = { dayIndex: index + 1, phase: getPhase(index + 1), severity };
-    return buildRecord('experiment-days', { experimentId: experiment.id, ...day });
-  });
-  return [experiment, ...checkIns];
-}
 
 function renderPlaybook(...triggers: Partial<Trigger>[]) {
   const records = triggers.map((fields) => buildRecord('triggers', fields));
@@ -31,22 +22,18 @@ async function addTrigger(name: string) {
 
 describe('list', () => {
   it.each([
-    ['2027-01-02', [2, 2, 2, 5, 5, 4, 4], /^Experiment: \+2\.5 · /],
-    ['2027-01-02', [2, 2, 2, 2, 2, 2, 2], /^Experiment: no change · /],
-    ['2027-01-02', [2, 2, 2], 'Experiment: inconclusive'],
-    ['2027-01-17', [2, 2, 2], 'Testing now · day 4'],
-    ['2027-01-21', [], 'Testing from tomorrow'],
-  ])(
-    'describes an experiment from %s with severities %j',
-    async (startDate, severities, expectedText) => {
-      const trigger = buildRecord('triggers');
-      const records = [trigger, ...buildExperiment(trigger.id, startDate, severities)];
+    [10, TRIGGER_SEVERITIES, /^Experiment: \+2\.5 · /],
+    [10, [2, 2, 2, 2, 2, 2, 2], /^Experiment: no change · /],
+    [10, [2, 2, 2], 'Experiment: inconclusive'],
+    [4, [2, 2, 2], 'Testing now · day 4'],
+    [0, [], 'Testing from tomorrow'],
+  ])('describes day %i with severities %j', async (dayIndex, severities, expectedText) => {
+    const { records } = buildExperiment({ dayIndex, severities });
 
-      await renderApp({ path: '/playbook', records });
+    await renderApp({ path: '/playbook', records });
 
-      expect(await screen.findByText(expectedText)).toBeVisible();
-    },
-  );
+    expect(await screen.findByText(expectedText)).toBeVisible();
+  });
 
   it('explains a group by its foods, beside its evidence', async () => {
     await renderPlaybook({ name: 'fructans', fodmapGroup: 'fructans', patternEvidence: '7 of 11' });
@@ -125,14 +112,11 @@ describe('trigger page', () => {
   });
 
   it('names the experiments that a removal deletes', async () => {
-    const trigger = buildRecord('triggers');
-    const records = [
-      trigger,
-      ...buildExperiment(trigger.id, '2027-01-02', [2, 2, 2, 5, 5, 4, 4]),
-      ...buildExperiment(trigger.id, '2027-01-20', []),
-    ];
-    await renderApp({ path: `/playbook/${trigger.id}`, records });
+    const { records } = buildExperiment({ dayIndex: 10, severities: TRIGGER_SEVERITIES });
+    const activeExperiment = buildRecord('experiments', { triggerId: records[0]?.id });
+    await renderApp({ path: '/playbook', records: [...records, activeExperiment] });
 
+    await pressControl(/^Garlic/);
     await pressControl('Remove from playbook');
 
     expect(screen.getByText(/its 2 experiments \(in progress now and .*Jan.*\)/)).toBeVisible();
