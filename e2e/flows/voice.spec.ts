@@ -56,6 +56,28 @@ test('a transcript recorded offline is corrected and read after reconnecting', a
   await expect(phone.getControl('Bloating', 'checkbox')).toBeChecked();
 });
 
+test('one tap starts a recording and the next one ends it', async ({ phone }) => {
+  await phone.launchWithAccount({
+    settings: { speechTranscript: 'Bloated, about a 6' },
+  });
+  await phone.pressControl('Voice');
+
+  await phone.pressControl('Start recording');
+  await phone.expectText('Bloated, about a 6');
+  await phone.pressControl('Finish recording');
+
+  await expect(phone.getControl('Severity 6', 'radio')).toBeChecked();
+});
+
+test('a draft with no spoken time starts at Now', async ({ phone }) => {
+  await phone.launchWithAccount();
+  await phone.pressControl('Voice');
+
+  await recordTranscript(phone, 'I had a banana');
+
+  await expect(phone.getControl('Now', 'radio')).toBeChecked();
+});
+
 test('denying the microphone hides the Voice tile', async ({ phone }) => {
   await phone.launchWithAccount({ settings: { permissionAnswer: 'denied' } });
 

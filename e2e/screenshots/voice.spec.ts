@@ -28,7 +28,7 @@ test('voice', async ({ phone }) => {
   await recordAgain(phone);
   await phone.changeSettings({ speechTranscript: 'Bad cramps', speechFailure: 'interrupted' });
   await phone.pressControl('Start recording');
-  await phone.expectText('The recording was interrupted');
+  await phone.expectText('Recording interrupted');
   await phone.captureScreen('voice/interrupted');
 
   await phone.setAirplaneMode(true);
@@ -39,6 +39,17 @@ test('voice', async ({ phone }) => {
   await phone.pressControl('Try again');
   await phone.expectText('Log a flare');
   await phone.captureScreen('voice/draft');
+});
+
+test('voice at the time limit', async ({ phone }) => {
+  const speechTranscript = 'I had porridge with banana and then a coffee on the train. '.repeat(20);
+  await phone.launchWithAccount({ settings: { speechTranscript } });
+  await phone.pressControl('Voice');
+  await phone.pressControl('Start recording');
+  await phone.getText(/^\d s left$/).waitFor({ timeout: 90_000 });
+  await phone.captureScreen('voice/long-recording');
+  await phone.expectText('Recording stops at 60 seconds');
+  await phone.captureScreen('voice/time-limit');
 });
 
 test('voice without the permission', async ({ phone }) => {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef } from 'react';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 
 import {
@@ -15,7 +15,7 @@ import {
 const RING_DIAMETER = 100;
 const BUTTON_DIAMETER = 80;
 // A shorter press is a tap, which leaves the recording running until the next tap.
-const HOLD_DELAY_MS = 400;
+const MIN_HOLD_DURATION_MS = 400;
 // How far the finger can move off the button before the hold ends.
 const PRESS_RETENTION_OFFSET = 400;
 
@@ -32,7 +32,8 @@ export function RecordButton(props: RecordButtonProps) {
   const { isRecording, isBusy, elapsedFraction, onStart, onStop } = props;
   const styles = useStyles();
   const { colors } = useTheme();
-  const [isHeld, setIsHeld] = useState(false);
+  // Set during the press that started the recording.
+  const holdStartTimeRef = useRef<number | null>(null);
 
   function toggleRecording() {
     playSelectionHaptic();
@@ -40,53 +41,61 @@ export function RecordButton(props: RecordButtonProps) {
     else onStart();
   }
 
-  function endPress() {
-    if (isHeld && isRecording) toggleRecording();
-    setIsHeld(false);
+  function startHold() {
+    holdStartTimeRef.current = isRecording ? null : Date.now();
+    if (!isRecording) toggleRecording();
   }
 
-  function getCaption() {
+  /** A screen reader calls this without `startHold`. */
+  function endPress() {
+    const holdStartTime = holdStartTimeRef.current;
+    holdStartTimeRef.current = null;
+    if (holdStartTime === null) toggleRecording();
+    else if (isRecording && Date.now() - holdStartTime >= MIN_HOLD_DURATION_MS) toggleRecording();
+  }
+
+  function getCaption(isPressed: boolean) {
     if (isBusy) return 'Making your draft…';
     if (!isRecording) return 'Hold to record, or tap to start';
-    return isHeld ? 'Release to finish' : 'Tap to finish';
+    return isPressed ? 'Release to finish' : 'Tap to finish';
   }
 
   return (
-    <Column gap="sm" align="center">
-      <Pressable
-        role="button"
-        aria-label={isRecording ? 'Finish recording' : 'Start recording'}
-        aria-busy={isBusy}
-        disabled={isBusy}
-        delayLongPress={HOLD_DELAY_MS}
-        pressRetentionOffset={PRESS_RETENTION_OFFSET}
-        onPressIn={toggleRecording}
-        onLongPress={() => setIsHeld(true)}
-        onPressOut={endPress}
-        // A screen reader can activate the button without touch events.
-        accessibilityActions={[{ name: 'activate' }]}
-        onAccessibilityAction={isBusy ? undefined : toggleRecording}
-      >
-        {({ pressed }) => (
+    <Pressable
+      role="button"
+      aria-label={isRecording ? 'Finish recording' : 'Start recording'}
+      aria-busy={isBusy}
+      disabled={isBusy}
+      pressRetentionOffset={PRESS_RETENTION_OFFSET}
+      onPressIn={startHold}
+      onPress={endPress}
+    >
+      {({ pressed }) => (
+        <Column gap="sm" align="center" style={styles.content}>
           <Ring diameter={RING_DIAMETER} strokeWidth={4} fraction={elapsedFraction} tone="selected">
             <View style={[styles.button, pressed && styles.pressedButton]}>
               {isBusy ? (
                 <ActivityIndicator color={colors.onAction} />
               ) : (
-                <Icon name={isRecording && !isHeld ? 'stop' : 'mic'} size="hero" color="onAction" />
+                <Icon
+                  name={isRecording && !pressed ? 'stop' : 'mic'}
+                  size="hero"
+                  color="onAction"
+                />
               )}
             </View>
           </Ring>
-        )}
-      </Pressable>
-      <Text variant="label" align="center" scaleLimit="tile">
-        {getCaption()}
-      </Text>
-    </Column>
+          <Text variant="label" align="center" scaleLimit="tile">
+            {getCaption(pressed)}
+          </Text>
+        </Column>
+      )}
+    </Pressable>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  content: { pointerEvents: 'none' },
   button: {
     width: BUTTON_DIAMETER,
     height: BUTTON_DIAMETER,
@@ -94,7 +103,6 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'center',
     borderRadius: radius.pill,
     backgroundColor: colors.action,
-    pointerEvents: 'none',
   },
   pressedButton: { transform: [{ scale: 0.92 }] },
 }));

@@ -10,8 +10,8 @@ import { RecordButton } from './RecordButton';
 import { MAX_DURATION_SECONDS, type Recording, useRecorder } from './useRecorder';
 
 const EXAMPLES = [
-  { artwork: LOG_KINDS.meals.artwork, text: '“Pasta with garlic last night at 8”' },
-  { artwork: LOG_KINDS.flares.artwork, text: '“Bloated and crampy, about a 6”' },
+  { artwork: LOG_KINDS.meals.artwork, text: '“Pasta last night at 8”' },
+  { artwork: LOG_KINDS.flares.artwork, text: '“Bloated, about a 6”' },
 ];
 
 function Examples() {

@@ -12,9 +12,21 @@ function buildCommonFields({ recordedAt }: Recording) {
   return { source: 'voice', utcOffsetMinutes: getUtcOffsetMinutes(new Date(recordedAt)) } as const;
 }
 
+/** Returns undefined, which a form shows as "Now", if `timestamp` is the time of the recording. */
+function getSpokenTime({ recordedAt }: Recording, timestamp = recordedAt): string | undefined {
+  return Date.parse(timestamp) === Date.parse(recordedAt) ? undefined : timestamp;
+}
+
 export function buildMealRequest(recording: Recording, draft?: MealDraft | null): LogRequest {
-  const name = capitalizeText(draft?.name ?? recording.transcript.trim());
-  return { collection: 'meals', record: { ...buildCommonFields(recording), ...draft, name } };
+  return {
+    collection: 'meals',
+    record: {
+      ...buildCommonFields(recording),
+      ...draft,
+      name: capitalizeText(draft?.name ?? recording.transcript.trim()),
+      eatenAt: getSpokenTime(recording, draft?.eatenAt),
+    },
+  };
 }
 
 /** The transcript becomes the note, which the form checks for red flags. */
@@ -24,6 +36,7 @@ export function buildFlareRequest(recording: Recording, draft?: FlareDraft | nul
     record: {
       ...buildCommonFields(recording),
       ...draft,
+      startedAt: getSpokenTime(recording, draft?.startedAt),
       severity: draft?.severity ?? undefined,
       note: capitalizeText(recording.transcript.trim()),
     },

@@ -28,7 +28,7 @@ export function describeEmptyRecording(stopReason: StopReason | null): Notice {
     case 'interrupted':
       return {
         icon: 'mic-off',
-        title: 'The recording was interrupted',
+        title: 'Recording interrupted',
         message: 'Try again when no call or other app is using the microphone.',
       };
     default:
@@ -44,7 +44,7 @@ export function describeEarlyStop(stopReason: StopReason): Notice {
   const message = 'Here is what was heard. Add anything that is missing.';
   return stopReason === 'timeLimit'
     ? { icon: 'timer', title: `Recording stops at ${MAX_DURATION_SECONDS} seconds`, message }
-    : { icon: 'mic-off', title: 'The recording was interrupted', message };
+    : { icon: 'mic-off', title: 'Recording interrupted', message };
 }
 
 export function describeAnalysisError(error: Error): Notice {

@@ -1,5 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, fireEventAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
 import type { FlareDraft, MealDraft, VoiceDrafts, VoiceInput } from '@/api';
@@ -45,8 +45,12 @@ function findButton(name: string) {
   return screen.findByRole('button', { name });
 }
 
-async function holdRecordButton() {
-  await userEvent.longPress(await findButton('Start recording'), { duration: 600 });
+async function holdRecordButton(durationMs = 1000) {
+  const button = await findButton('Start recording');
+  const releaseTime = Date.now() + durationMs;
+  await fireEventAsync(button, 'pressIn');
+  jest.setSystemTime(releaseTime);
+  await fireEventAsync.press(button);
 }
 
 async function recordTranscript(speechTranscript: string, { isOnline = true } = {}) {
@@ -62,7 +66,7 @@ describe('recording', () => {
   it('continues after a tap, and shows the words as they arrive', async () => {
     await openVoiceLog({ speechTranscript: 'a burrito' });
 
-    await userEvent.press(await findButton('Start recording'));
+    await holdRecordButton(0);
 
     expect(await screen.findByText('a burrito')).toBeVisible();
     expect(screen.getByText('Tap to finish')).toBeVisible();
@@ -71,8 +75,8 @@ describe('recording', () => {
   it("starts and ends with a screen reader's activation", async () => {
     await openVoiceLog({ speechTranscript: 'a burrito' });
 
-    await fireEventAsync(await findButton('Start recording'), 'accessibilityAction');
-    await fireEventAsync(await findButton('Finish recording'), 'accessibilityAction');
+    await pressControl('Start recording');
+    await pressControl('Finish recording');
 
     expect(await screen.findByText('Log a meal')).toBeVisible();
   });
@@ -88,7 +92,7 @@ describe('recording', () => {
 
     await holdRecordButton();
 
-    expect(await screen.findByText('The recording was interrupted')).toBeVisible();
+    expect(await screen.findByText('Recording interrupted')).toBeVisible();
     expect(screen.getByLabelText('What you said')).toHaveDisplayValue('a burrito');
   });
 });
