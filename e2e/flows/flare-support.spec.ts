@@ -69,8 +69,8 @@ test('the toilet shortcut stays in reach as the conversation grows', async ({ ph
   await phone.pressControl('Why now?');
   await expect(phone.page.getByText(CLINICIAN_LINE)).toHaveCount(2);
 
-  await expect(phone.getControl('Find a toilet')).toBeInViewport();
-  await phone.pressControl('Find a toilet');
+  await expect(phone.getControl('Toilets')).toBeInViewport();
+  await phone.pressControl('Toilets');
 
   await expect(phone.page).toHaveURL('/toilets');
 });

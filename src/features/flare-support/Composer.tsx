@@ -1,7 +1,7 @@
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 
 import { zFlareSupportMessage } from '@/api';
-import { Chip, IconButton, sizes, spacing, TextBox } from '@/design-system';
+import { Chip, IconButton, spacing, TextBox } from '@/design-system';
 
 const MAX_MESSAGE_LENGTH = Number(zFlareSupportMessage.shape.text.maxLength);
 
@@ -44,7 +44,8 @@ export function Composer({ draft, quickReplies, onChangeDraft, onSend }: Compose
         value={draft}
         maxLength={MAX_MESSAGE_LENGTH}
         onChangeText={onChangeDraft}
-        style={[styles.input, draft === '' && styles.emptyInput]}
+        numberOfLines={draft === '' ? 1 : undefined}
+        style={styles.input}
         trailing={
           <IconButton
             variant="filled"
@@ -62,6 +63,5 @@ export function Composer({ draft, quickReplies, onChangeDraft, onSend }: Compose
 const styles = StyleSheet.create({
   quickReplies: { marginHorizontal: -spacing.lg },
   quickReplyContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  input: { minHeight: sizes.field, maxHeight: 120, paddingVertical: spacing.lg },
-  emptyInput: { maxHeight: sizes.field, paddingBottom: 0 },
+  input: { minHeight: 0, maxHeight: 120 },
 });

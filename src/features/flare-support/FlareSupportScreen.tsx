@@ -17,7 +17,7 @@ function StoredConversation({ flareId }: { flareId: string }) {
         <StateMessage
           artwork="fallen-leaf"
           title="This flare is no longer in your log"
-          message="Flare Support opens from any flare that you log."
+          message="Open another flare to get support."
           action={{ label: 'Go to Today', onPress: () => router.dismissTo('/') }}
         />
       ) : (

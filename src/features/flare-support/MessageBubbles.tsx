@@ -1,4 +1,5 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { memo } from 'react';
+import { ActivityIndicator, StyleSheet, View, type ViewProps } from 'react-native';
 
 import type { FlareSupportMessage } from '@/api';
 import { Card, Column, Divider, Icon, radius, Row, spacing, Text, useTheme } from '@/design-system';
@@ -36,7 +37,7 @@ function AlertBubble({ title, paragraphs }: { title: string; paragraphs: string[
 }
 
 export function RedFlagBubble({ prompt }: { prompt: string }) {
-  return <AlertBubble title="When to get medical care" paragraphs={[prompt]} />;
+  return <AlertBubble title="When to seek care" paragraphs={[prompt]} />;
 }
 
 function Paragraph({ text }: { text: string }) {
@@ -67,7 +68,7 @@ function splitReply({ text, redFlags }: FlareSupportMessage) {
   return { redFlagPrompt, paragraphs, clinicianLine };
 }
 
-export function ReplyBubble({ reply }: { reply: FlareSupportMessage }) {
+function ReplyBubble({ reply }: { reply: FlareSupportMessage }) {
   const { redFlagPrompt, paragraphs, clinicianLine } = splitReply(reply);
   return (
     <Column gap="sm">
@@ -89,6 +90,23 @@ export function ReplyBubble({ reply }: { reply: FlareSupportMessage }) {
     </Column>
   );
 }
+
+interface StoredBubbleProps extends Pick<ViewProps, 'onLayout'> {
+  message: FlareSupportMessage;
+}
+
+/** Memoised, since the list renders again on each keystroke in the composer. */
+export const StoredBubble = memo(function StoredBubble({ message, onLayout }: StoredBubbleProps) {
+  return (
+    <View onLayout={onLayout}>
+      {message.role === 'user' ? (
+        <UserBubble text={message.text} />
+      ) : (
+        <ReplyBubble reply={message} />
+      )}
+    </View>
+  );
+});
 
 export function PendingReplyBubble() {
   const { colors } = useTheme();

@@ -8,7 +8,7 @@ import { formatRelativeDate, formatTime } from '@/time/format';
 import { getLocalDate } from '@/time/localDate';
 import { useToday } from '@/time/useClock';
 
-import { PendingReplyBubble, RedFlagBubble, ReplyBubble, UserBubble } from './MessageBubbles';
+import { PendingReplyBubble, RedFlagBubble, StoredBubble, UserBubble } from './MessageBubbles';
 import { RequestFailure } from './RequestFailure';
 import type { Conversation } from './useConversation';
 import { useScrollAnchor } from './useScrollAnchor';
@@ -54,13 +54,11 @@ export function MessageList({ flare, messages, conversation, ...props }: Message
     >
       <FlareCaption flare={flare} />
       {messages.map((message) => (
-        <View key={message.id} onLayout={message === anchorMessage ? setAnchor : undefined}>
-          {message.role === 'user' ? (
-            <UserBubble text={message.text} />
-          ) : (
-            <ReplyBubble reply={message} />
-          )}
-        </View>
+        <StoredBubble
+          key={message.id}
+          message={message}
+          onLayout={message === anchorMessage ? setAnchor : undefined}
+        />
       ))}
       {unsentMessages.map(({ messageId, text }) => (
         <UserBubble key={messageId} text={text} />
@@ -84,6 +82,6 @@ export function MessageList({ flare, messages, conversation, ...props }: Message
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   status: { gap: spacing.sm },
 });

@@ -13,11 +13,11 @@ import {
 } from '@/design-system';
 
 const SHORTCUTS = [
-  { id: 'toilets', artwork: 'restroom', label: 'Find a toilet', path: '/toilets' },
+  { id: 'toilets', artwork: 'restroom', label: 'Toilets', path: '/toilets' },
   {
     id: 'meditation',
     artwork: 'person-in-lotus-position',
-    label: 'Meditate',
+    label: 'Meditation',
     path: '/meditations',
   },
 ] as const;
@@ -48,7 +48,12 @@ export function ShortcutBar({ suggestedShortcuts }: ShortcutBarProps) {
 }
 
 const useStyles = createStyles(({ colors, tones }) => ({
-  bar: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  bar: {
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.track,
+  },
   shortcut: {
     flex: 1,
     flexDirection: 'row',

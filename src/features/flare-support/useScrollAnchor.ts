@@ -1,5 +1,5 @@
-import { useRef } from 'react';
-import type { LayoutChangeEvent, ScrollView } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { Keyboard, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 // Leaves a one-line message visible above the anchor.
@@ -13,6 +13,14 @@ export function useScrollAnchor() {
   const scrollRef = useRef<ScrollView>(null);
   const offsetRef = useRef(0);
   const isMotionReduced = useReducedMotion();
+
+  // Keeps the end of the conversation above the keyboard.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollRef.current?.scrollToEnd(),
+    );
+    return () => subscription.remove();
+  }, []);
 
   function scrollToAnchor() {
     scrollRef.current?.scrollTo({ y: offsetRef.current, animated: !isMotionReduced });
