@@ -25,3 +25,15 @@ test('a dish found offline is logged without a removed ingredient', async ({ pho
       },
     ]);
 });
+
+test("Save stays on a small screen when a dish's chips fill the form", async ({ phone, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await phone.launchWithAccount();
+  await phone.pressControl('Meal');
+
+  await phone.fillField('What did you eat?', 'lasa');
+  await phone.pressControl('Use Lasagne');
+  await phone.expectText('Beef mince');
+
+  await expect(phone.getControl('Save meal')).toBeInViewport({ ratio: 1 });
+});

@@ -1,5 +1,5 @@
 import { buildCheckItem } from '../../dev/testing/checkItems';
-import { API_URL, buildRecord, getTimestampHoursAgo, test } from '../support';
+import { API_URL, buildRecord, expect, getTimestampHoursAgo, test } from '../support';
 
 const SEARCH_LABEL = 'Search foods and dishes';
 const MEAL_NAMES = ['Porridge', 'Chicken and rice', 'Pesto pasta', 'Greek salad', 'Latte'];
@@ -68,6 +68,9 @@ test('meal form', async ({ phone }) => {
   await phone.captureScreen('meal/suggestions');
   await phone.fillField('What did you eat?', 'lasa');
   await phone.pressControl('Use Lasagne');
+  await expect(phone.getControl('Save meal')).toBeInViewport({ ratio: 1 });
+  // A trial click waits for the sheet to stop growing before the viewport is resized.
+  await phone.getControl('Close').click({ trial: true });
   await phone.captureScreen('meal/dish');
   await phone.pressControl(/^Remove onion/);
   await phone.fillField('Add an ingredient', 'spin');
@@ -80,13 +83,14 @@ test('meal form', async ({ phone }) => {
   // A check needs an uploaded photo, so it borrows that meal's.
   const findPhotoKey = async () =>
     (await account.listRecords('meals')).find((meal) => meal.photoKey)?.photoKey;
-  await test.expect.poll(findPhotoKey).toBeTruthy();
+  await expect.poll(findPhotoKey).toBeTruthy();
   const check = buildRecord('fodmap-checks', {
     items: [item],
     photoKey: String(await findPhotoKey()),
   });
   await account.putRecords([check, buildRecord('meals', { name, fodmapCheckId: check.id })]);
   await phone.pressControl('Open log');
+  await phone.expectText(/^2 meals/);
   await phone.captureScreen('meal/rows');
   await phone.pressControl(/^Mushroom risotto/);
   await phone.getText('From a menu').scrollIntoViewIfNeeded();

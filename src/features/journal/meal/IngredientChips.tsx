@@ -1,5 +1,5 @@
 import { capitalizeText, Chip, ChipGroup, formatList, Text } from '@/design-system';
-import { type FoodIndex, useCatalog } from '@/features/foods';
+import { findFood, type FoodIndex, useCatalog } from '@/features/foods';
 import { describeTrigger, findTrigger } from '@/features/triggers';
 
 import { includeUsualIngredients, listUsualNames } from './ingredients';
@@ -23,7 +23,12 @@ export function IngredientChips({ meal, onRemove }: IngredientChipsProps) {
   const { index } = useCatalog();
   const flags = filterFlagsInMeal(index, useTriggerFlags() ?? [], meal);
   const usualNames = listUsualNames(index, meal);
-  const chips = [...new Set([...usualNames, ...meal.ingredients])].map((name) => ({
+  // A voice draft lists its dish as an ingredient too, which would only repeat the name.
+  const listedNames = meal.ingredients.filter(
+    (name) =>
+      !findFood(index, name)?.isDish || findFood(index, name) !== findFood(index, meal.name),
+  );
+  const chips = [...new Set([...usualNames, ...listedNames])].map((name) => ({
     name,
     flags: filterFlagsInMeal(index, flags, { name }),
   }));

@@ -72,6 +72,12 @@ it('excludes a removed ingredient that a listed sauce usually has', () => {
   expect(meal.excludedIngredients).toEqual(['garlic']);
 });
 
+it('removes a listed dish together with its usual ingredients', () => {
+  const meal = removeIngredient(index, buildMeal('Rice and pesto', ['rice', 'pesto']), 'pesto');
+
+  expect(listChipNames(meal)).toEqual(['rice']);
+});
+
 it('does not exclude a removed ingredient that the name does not imply', () => {
   expect(removeIngredient(index, buildMeal('Lunch', ['rice']), 'rice')).toEqual(buildMeal('Lunch'));
 });

@@ -57,6 +57,8 @@ export function removeIngredient(
   if (!isInName && !isInListedDish) return { ...meal, ingredients };
 
   const excludedIngredients = addIngredients(meal.excludedIngredients, removedName);
+  if (removedFood?.isDish) return { ...meal, ingredients, excludedIngredients };
+
   // Excluding "onion" also drops a usual "spring onion", which is listed so that it stays.
   const remainingNames = listUsualNames(index, { ...meal, excludedIngredients });
   const droppedNames = listUsualNames(index, meal).filter(
