@@ -3,10 +3,10 @@
 import logging
 import os
 
-import flask_migrate
 from werkzeug.serving import make_server
 
 from dev.app import create_app
+from dev.demo_accounts import migrate_dev_database, seed_demo_accounts
 from dev.postgres import create_database_if_missing, get_database_url
 from lovage.toilets.bundled_data import seed_bundled_data
 
@@ -15,8 +15,9 @@ def main() -> None:
     create_database_if_missing(get_database_url())
     app = create_app()
     with app.app_context():
-        flask_migrate.upgrade()
+        migrate_dev_database()
         seed_bundled_data()
+        seed_demo_accounts()
 
     # The access log prints query strings, which hold coordinates.
     logging.getLogger("werkzeug").setLevel(logging.WARNING)
