@@ -141,6 +141,15 @@ def test_queued_check_in_does_not_reactivate_beside_a_newer_experiment(user):
     assert pull_experiment(user, experiment)["state"] == "inconclusive"
 
 
+def test_queued_check_in_reactivates_beside_an_abandoned_experiment(user):
+    experiment = create_experiment(user, day_index=4, severities=[2])
+    create_experiment(user, trigger_name="milk", state="abandoned")
+
+    put_check_in(user, experiment, day_index=2)
+
+    assert pull_experiment(user, experiment)["state"] == "active"
+
+
 def test_list_stores_the_result_once_day_7_has_ended(user):
     experiment = create_experiment(user, day_index=7, severities=[1, 2, 2, 4, 4, 3])
 

@@ -46,6 +46,12 @@ describe('buildExperiments', () => {
     expect(buildDetails([inconclusive, newer], [2, 2, 2]).state).toBe('inconclusive');
   });
 
+  it('reactivates an experiment beside an abandoned one', () => {
+    const abandoned = { startDate: '2027-01-08', state: 'abandoned' } as const;
+
+    expect(buildDetails([inconclusive, abandoned], [2, 2, 2]).state).toBe('active');
+  });
+
   it('drops a stored summary that belongs to another verdict', () => {
     const stored = {
       startDate: '2027-01-02',

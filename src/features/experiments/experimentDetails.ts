@@ -42,10 +42,10 @@ export const EXPERIMENT_COLLECTIONS = ['experiments', 'experiment-days', 'trigge
 
 /** A finished experiment stays finished once another has started, even if a check-in arrives. */
 function isSuperseded(experiment: Experiment, experiments: Experiment[]): boolean {
-  return (
-    experiment.state !== 'active' &&
-    experiments.some((other) => other.state === 'active' || other.startDate > experiment.startDate)
-  );
+  if (experiment.state === 'active') return false;
+  return experiments
+    .filter((other) => other.state !== 'abandoned')
+    .some((other) => other.state === 'active' || other.startDate > experiment.startDate);
 }
 
 function buildDetails(

@@ -25,6 +25,7 @@ def is_superseded(experiment: Experiment) -> bool:
         return False
     has_successor = exists().where(
         Experiment.user_id == experiment.user_id,
+        Experiment.state != "abandoned",
         or_(Experiment.state == "active", Experiment.start_date > experiment.start_date),
     )
     return bool(db.session.scalar(select(has_successor)))
