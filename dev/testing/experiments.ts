@@ -1,5 +1,6 @@
 import type { ExperimentDay } from '@/api';
 import { getPhase } from '@/features/experiments/schedule';
+import type { CollectionName, Records } from '@/sync';
 import { addCalendarDays, getLocalDate } from '@/time/localDate';
 
 import { buildRecord, type TestRecord } from './records';
@@ -14,6 +15,15 @@ export interface ExperimentOptions {
   severities?: (number | null)[];
   /** Further fields of a check-in, by day index. */
   checkInFields?: Record<number, Partial<ExperimentDay>>;
+}
+
+/** Builds a record as the local database returns it. */
+export function buildStoredRecord<Name extends CollectionName>(
+  name: Name,
+  fields: Partial<Records[Name]>,
+) {
+  const record = buildRecord(name, fields);
+  return { ...record.fields, id: record.id, userId: 'user' };
 }
 
 /** Builds a trigger, its experiment and the check-ins, with the path of the experiment's screen. */

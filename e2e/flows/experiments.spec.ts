@@ -66,7 +66,8 @@ test('an experiment with no check-in on days 4 and 5 is inconclusive', async ({ 
   ]);
 });
 
-test('seven daily check-ins lead to a verdict and its summary', async ({ phone, page }) => {
+test('seven daily check-ins lead to a verdict in the playbook', async ({ phone, page }) => {
+  test.slow();
   // Day 7 is the real date, so that the server's clock agrees with the phone's at the end.
   const endDate = getLocalDate(new Date());
   const setDay = (dayIndex: number) =>
@@ -90,6 +91,9 @@ test('seven daily check-ins lead to a verdict and its summary', async ({ phone, 
   expect(await account.listRecords('experiments')).toMatchObject([
     { state: 'completed', verdict: 'trigger' },
   ]);
+  await phone.pressControl('Add to playbook');
+  await phone.pressControl('View in playbook');
+  await phone.expectText('Confirmed');
 });
 
 test('an experiment started offline syncs once the one from another phone ends', async ({

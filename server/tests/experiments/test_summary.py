@@ -34,6 +34,7 @@ def test_trigger_summary_has_symptoms_context_and_suggestion():
         ([0] * 7, "no symptoms at any check-in"),
         ([2] * 7, "a normal portion of garlic suits you"),
         ([2, 2, 2, 2, 2, 2, 3], "stayed close to that from day 4, at 2.3"),
+        ([5, 5, 6, 5, 5, 5, 6], "averaged 5.3 out of 10 before and after"),
         ([5] * 7, "No day stood out"),
         ([8] * 7, "strong symptoms can hide a reaction"),
         ([2, 2, 2, 5, 5, 1, 1], "a short spike on days 4 and 5, when symptoms reached 5"),
@@ -80,6 +81,12 @@ def test_confounder_before_day_4_qualifies_a_tolerated_food():
     summary = build_summary([4] * 7, max_stress_by_day={2: 5})
 
     assert "may have made the first days harder" in summary
+
+
+def test_summary_counts_more_than_three_days_instead_of_listing_them():
+    summary = build_summary(TRIGGER_SEVERITIES, max_stress_by_day=dict.fromkeys([1, 2, 5, 7], 4))
+
+    assert "Stress was high on 4 days" in summary
 
 
 def test_summary_names_at_most_three_other_triggers():

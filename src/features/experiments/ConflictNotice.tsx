@@ -13,7 +13,7 @@ export function ConflictNotice() {
   const activeExperiments = useExperiments()?.filter(({ state }) => state === 'active') ?? [];
   if (activeExperiments.length < 2) return null;
   return (
-    <Card tone="moderate" gap="xs">
+    <Card tone="moderate">
       <Text variant="label" color="moderate">
         {ALREADY_ACTIVE_MESSAGE}
       </Text>
@@ -21,7 +21,7 @@ export function ConflictNotice() {
         Another phone started one too, and only one can run at a time. Your check-ins are kept while
         you choose.
       </Text>
-      <Column>
+      <Column gap="xs">
         {activeExperiments.map((experiment) => {
           const { inlineLabel } = describeTrigger(index, experiment.trigger.name);
           return (

@@ -33,7 +33,7 @@ function LinkCard({ experiment, status, message, actionLabel, children }: LinkCa
         <Row gap="sm">
           <Artwork name={artwork} />
           <Column isFlexible>
-            <Text variant="label" numberOfLines={3}>
+            <Text variant="label">
               {label} · {status}
             </Text>
             <Text variant="caption" color="secondary" numberOfLines={3}>

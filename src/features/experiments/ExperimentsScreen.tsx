@@ -53,7 +53,7 @@ function PastExperimentRow({ experiment }: { experiment: ExperimentDetails }) {
     <ListRow
       artwork={artwork}
       title={label}
-      subtitle={verdict && means ? `${date} · Change ${formatChange(means.change)}` : date}
+      subtitle={verdict && means ? `${date} · ${formatChange(means.change)}` : date}
       trailing={<Badge {...describeOutcome(experiment)} />}
       onPress={() => router.push(`/experiments/${id}`)}
     />

@@ -1,17 +1,10 @@
 import type { Experiment } from '@/api';
-import type { CollectionName, Records } from '@/sync';
 
 import { buildExperiments } from './experimentDetails';
 import { applyVerdict } from './result/playbookEntry';
-import { TRIGGER_SEVERITIES } from '../../../dev/testing/experiments';
-import { buildRecord } from '../../../dev/testing/records';
+import { buildStoredRecord, TRIGGER_SEVERITIES } from '../../../dev/testing/experiments';
 
 const NOW = new Date('2027-01-08T12:00:00Z');
-
-function buildStored<Name extends CollectionName>(name: Name, fields: Partial<Records[Name]>) {
-  const record = buildRecord(name, fields);
-  return { ...record.fields, id: record.id, userId: 'user' };
-}
 
 /** Returns the details of the first of `experimentFields`, which has the check-ins. */
 function buildDetails(
@@ -19,12 +12,12 @@ function buildDetails(
   severities: number[],
   evidence = '',
 ) {
-  const trigger = buildStored('triggers', { evidence });
+  const trigger = buildStoredRecord('triggers', { evidence });
   const experiments = experimentFields.map((fields, index) =>
-    buildStored('experiments', { id: String(index), triggerId: trigger.id, ...fields }),
+    buildStoredRecord('experiments', { id: String(index), triggerId: trigger.id, ...fields }),
   );
   const checkIns = severities.map((severity, index) =>
-    buildStored('experiment-days', { experimentId: '0', dayIndex: index + 1, severity }),
+    buildStoredRecord('experiment-days', { experimentId: '0', dayIndex: index + 1, severity }),
   );
   const details = buildExperiments({ experiments, checkIns, triggers: [trigger] }, NOW).find(
     ({ id }) => id === '0',

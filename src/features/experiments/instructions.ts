@@ -46,12 +46,12 @@ export function getInstructionDetail(index: FoodIndex, triggerName: string, phas
   if (phase === 'reintroduce') {
     const portion = capitalizeText(getPortion(index, triggerName));
     const { inlineLabel } = describeTrigger(index, triggerName);
-    return `${portion}, with a meal you know well. No other ${inlineLabel}.`;
+    return `${portion} once a day, with a meal you know well. Avoid ${inlineLabel} otherwise.`;
   }
   const foods = listAvoidedFoods(index, triggerName);
   let advice = 'Check labels, and ask when you eat out.';
   if (findTriggerClass(index, triggerName)) advice = `That includes ${formatList(foods)}.`;
-  else if (foods.length > 0) advice = `Look out for ${formatList(foods)} too.`;
+  else if (foods.length > 0) advice = `Also look out for ${formatList(foods)}.`;
   return phase === 'observe' ? `A reaction can come late. ${advice}` : advice;
 }
 

@@ -3,7 +3,7 @@
 from lovage.experiments.outcome import list_missed_days, list_non_adherent_days
 from lovage.experiments.schedule import DAY_COUNT, get_phase
 from lovage.experiments.week_logs import WeekLogs
-from lovage.experiments.wording import format_days, format_food
+from lovage.experiments.wording import format_days, format_food, format_frequency
 from lovage.phrases import join_words
 
 HIGH_STRESS_LEVEL = 4
@@ -29,12 +29,12 @@ def describe_stress(week: WeekLogs) -> str:
     days = list_high_stress_days(week)
     if not days:
         return "Stress wasn't high on any day you logged it."
-    return f"Stress was high on {format_days(days)}, which can stir up symptoms by itself."
+    return f"Stress was high on {format_frequency(days)}, which can stir up symptoms by itself."
 
 
 def describe_other_triggers(week: WeekLogs) -> str:
     items = [
-        f"{format_food(name)} ({format_days(days)})"
+        f"{format_food(name)} ({format_frequency(days)})"
         for name, days in week.other_exposure_days.items()
     ]
     if not items:
@@ -51,7 +51,7 @@ def describe_unplanned_exposure(week: WeekLogs) -> str:
     if not days:
         return ""
     food = format_food(week.trigger_name)
-    return f"Your journal suggests you had {food} on {format_days(days)}, outside the plan."
+    return f"Your journal suggests you had {food} on {format_frequency(days)}, outside the plan."
 
 
 def describe_adherence(week: WeekLogs) -> str:

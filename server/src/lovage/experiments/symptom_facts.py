@@ -9,7 +9,7 @@ from lovage.experiments.outcome import (
 )
 from lovage.experiments.schedule import get_phase
 from lovage.experiments.week_logs import WeekLogs
-from lovage.experiments.wording import format_days, format_food, format_mean
+from lovage.experiments.wording import format_days, format_food, format_frequency, format_mean
 
 MAX_MILD_SEVERITY = 3
 MAX_NAMED_HARD_DAY_COUNT = 4
@@ -23,7 +23,7 @@ def describe_change(week: WeekLogs, means: PeriodMeans) -> str:
     baseline, challenge = format_mean(means.baseline), format_mean(means.challenge)
     if means.baseline == means.challenge == 0:
         return f"You had no symptoms at any check-in, with or without {food}."
-    if means.change == 0:
+    if baseline == challenge:
         return f"Your symptoms averaged {baseline} out of 10 before and after {food} came back."
     if abs(means.change) <= MAX_TOLERATED_CHANGE:
         ending = f"and stayed close to that from day 4, at {challenge}"
@@ -91,4 +91,4 @@ def describe_flares(week: WeekLogs) -> str:
     if not week.flare_days:
         return ""
     flares = "a flare" if len(week.flare_days) == 1 else "flares"
-    return f"You logged {flares} on {format_days(week.flare_days)}."
+    return f"You logged {flares} on {format_frequency(week.flare_days)}."

@@ -98,7 +98,11 @@ export function CheckInScreen({ experiment, onClose }: CheckInScreenProps) {
           Answer all three questions to save
         </Text>
       )}
-      <Button label="Save check-in" onPress={handleSubmit((answers) => save.mutate(answers))} />
+      <Button
+        label="Save check-in"
+        isLoading={save.isPending}
+        onPress={handleSubmit((answers) => save.mutate(answers))}
+      />
     </>
   );
   return (

@@ -13,7 +13,7 @@ import { useEndExperiment } from '../useEndExperiment';
 
 const SEVERE_SEVERITY = 8;
 
-function isReintroductionSevere({ checkIns, dayIndex }: ExperimentDetails): boolean {
+export function isReintroductionSevere({ checkIns, dayIndex }: ExperimentDetails): boolean {
   return (
     getPhase(dayIndex) === 'reintroduce' &&
     checkIns.some((day) => day.phase === 'reintroduce' && day.severity >= SEVERE_SEVERITY)
@@ -22,13 +22,15 @@ function isReintroductionSevere({ checkIns, dayIndex }: ExperimentDetails): bool
 
 interface DayScreenProps {
   experiment: ExperimentDetails;
+  /** Shown above everything else. */
+  notice?: ReactNode;
   footer: ReactNode;
   onBack?: () => void;
   children: ReactNode;
 }
 
 /** The layout of a running experiment: today's instruction, and a menu with the plan. */
-export function DayScreen({ experiment, footer, onBack, children }: DayScreenProps) {
+export function DayScreen({ experiment, notice, footer, onBack, children }: DayScreenProps) {
   const { trigger, startDate, state } = experiment;
   const { label } = describeTrigger(useCatalog().index, trigger.name);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -53,6 +55,7 @@ export function DayScreen({ experiment, footer, onBack, children }: DayScreenPro
       footer={footer}
       onBack={onBack}
     >
+      {notice}
       <ConflictNotice />
       {isReintroductionSevere(experiment) && (
         <Callout tone="moderate" title="That was a hard day" action={endAction}>

@@ -2,19 +2,20 @@ import { Button, Callout, Card, navigateBack, Section, Text } from '@/design-sys
 import { useCatalog } from '@/features/foods';
 import { RedFlagNotice } from '@/features/safety';
 
-import { DayScreen } from './DayScreen';
+import { DayScreen, isReintroductionSevere } from './DayScreen';
 import { CheckInList } from '../CheckInList';
 import type { ExperimentDetails } from '../experimentDetails';
 import { getInstructionDetail, getInstructionTitle } from '../instructions';
 import { PlanList } from '../PlanList';
 import { getPhase } from '../schedule';
 
-function TomorrowSection({ experiment: { trigger, dayIndex } }: { experiment: ExperimentDetails }) {
+function TomorrowSection({ experiment }: { experiment: ExperimentDetails }) {
+  const { trigger, dayIndex } = experiment;
   const { index } = useCatalog();
   const phase = getPhase(dayIndex + 1);
   const isSamePhase = phase === getPhase(dayIndex);
   return (
-    <Section title="Tomorrow">
+    <Section title={isReintroductionSevere(experiment) ? 'Tomorrow, if you carry on' : 'Tomorrow'}>
       <Card gap="xxs">
         <Text variant="label">{getInstructionTitle(index, trigger.name, phase)}</Text>
         <Text variant="caption" color="secondary">
@@ -35,10 +36,13 @@ interface ProgressScreenProps {
 export function ProgressScreen({ experiment, onEdit }: ProgressScreenProps) {
   const { trigger, startDate, checkIns, todayCheckIn } = experiment;
   return (
-    <DayScreen experiment={experiment} footer={<Button label="Done" onPress={navigateBack} />}>
+    <DayScreen
+      experiment={experiment}
+      notice={<RedFlagNotice text={todayCheckIn?.note ?? ''} />}
+      footer={<Button label="Done" onPress={navigateBack} />}
+    >
       {onEdit ? (
         <>
-          <RedFlagNotice text={todayCheckIn?.note ?? ''} />
           <Callout
             tone="selected"
             icon="check-circle"

@@ -26,7 +26,7 @@ export function OutcomeActions({ experiment }: { experiment: ExperimentDetails }
     : { label: 'Add to playbook', onPress: addToPlaybook.mutate };
   return (
     <>
-      {verdict && <Button {...playbookAction} />}
+      {verdict && <Button {...playbookAction} isLoading={addToPlaybook.isPending} />}
       <Button
         variant={verdict ? 'text' : 'filled'}
         label="Test it again"

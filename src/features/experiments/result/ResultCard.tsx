@@ -22,7 +22,7 @@ export function ResultCard({ experiment }: { experiment: ExperimentDetails }) {
   if (checkIns.length === 0) return null;
   return (
     <Card gap="xs">
-      {verdict && means && (
+      {verdict && means ? (
         <Row>
           <Statistic label="Days 1–3" value={formatMean(means.baseline)} />
           <Statistic label="Days 4–7" value={formatMean(means.challenge)} />
@@ -32,6 +32,8 @@ export function ResultCard({ experiment }: { experiment: ExperimentDetails }) {
             tone={VERDICT_TONES[verdict]}
           />
         </Row>
+      ) : (
+        <Text variant="label">Daily symptoms, out of 10</Text>
       )}
       <SeverityChart checkIns={checkIns} />
     </Card>

@@ -31,7 +31,7 @@ export function SafetyStep({
     {
       condition: 'allergy',
       title: `I'm allergic to ${food}`,
-      subtitle: 'Or to one of its ingredients, or I might be',
+      subtitle: 'Include any ingredient, or a suspected allergy',
     },
     { condition: 'coeliac', title: 'I have coeliac disease' },
     { condition: 'pregnancy', title: "I'm pregnant" },

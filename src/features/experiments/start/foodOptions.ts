@@ -10,10 +10,15 @@ type NamedTrigger = Pick<Trigger, 'name' | 'status'>;
 /** A food that can be tested. It has a `status` if it is in the playbook. */
 export type FoodOption = { name: string; status?: Trigger['status'] };
 
-function listCandidates(index: FoodIndex, triggers: NamedTrigger[], query: string): FoodOption[] {
-  const sorted = STATUS_ORDER.flatMap((status) =>
-    triggers.filter((item) => item.status === status),
+function compareTriggers(first: NamedTrigger, second: NamedTrigger): number {
+  return (
+    STATUS_ORDER.indexOf(first.status) - STATUS_ORDER.indexOf(second.status) ||
+    first.name.localeCompare(second.name)
   );
+}
+
+function listCandidates(index: FoodIndex, triggers: NamedTrigger[], query: string): FoodOption[] {
+  const sorted = [...triggers].sort(compareTriggers);
   if (query === '') return [...sorted, ...FODMAP_GROUP_IDS.map((name) => ({ name }))];
 
   const phrase = normalizePhrase(query) || query;
@@ -37,7 +42,9 @@ export function listFoodOptions(
   query: string,
 ): FoodOption[] {
   const candidates = [...new Set(listCandidates(index, triggers, query.trim()))];
+  // Of the spellings of a food that is not in the playbook, only the first is kept.
   return candidates.filter(
-    (option) => option.status ?? findTrigger(index, candidates, option.name) === option,
+    (option) =>
+      option.status !== undefined || findTrigger(index, candidates, option.name) === option,
   );
 }
