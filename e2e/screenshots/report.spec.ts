@@ -3,7 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { addCalendarDays, getLocalDate } from '@/time/localDate';
 
 import { buildSampleEntries, buildSampleTriggers } from '../../dev/testing/sampleJournal';
-import { buildRecord, getTimestampHoursAgo, test } from '../support';
+import { buildRecord, getTimestampHoursAgo, Phone, test } from '../support';
 import { downloadPrintJob, printPages } from '../support/printedPdf';
 
 const today = getLocalDate(new Date());
@@ -42,13 +42,27 @@ test('report states', async ({ phone }) => {
   await phone.launchWithAccount({ path: '/report', isSubscriber: true, records: [pendingReport] });
   await phone.expectText('Nothing logged in this range');
   await phone.captureScreen('report/empty');
-  await phone.getControl(/Not backed up yet/).scrollIntoViewIfNeeded();
-  await phone.captureScreen('report/past');
   await phone.pressControl(/Not backed up yet/);
   await phone.captureScreen('report/not-uploaded');
   await phone.restartApp('/report/missing');
   await phone.expectText('This report is no longer here');
   await phone.captureScreen('report/missing');
+});
+
+test('report on an offline second phone', async ({ phone, browser }) => {
+  const account = await phone.launchWithAccount({ path: '/report', isSubscriber: true });
+  await phone.pressControl('Create report');
+  await downloadPrintJob(account);
+  await phone.captureScreen('report/preview-empty');
+
+  const secondPhone = new Phone(await browser.newPage());
+  await secondPhone.launchApp(account, { path: '/report' });
+  await secondPhone.expectText('Past reports');
+  await secondPhone.setAirplaneMode(true);
+  await secondPhone.pressControl(/ – /);
+  await secondPhone.expectText("You're offline");
+  await secondPhone.captureScreen('report/offline');
+  await secondPhone.page.close();
 });
 
 test('export', async ({ phone }) => {

@@ -1,4 +1,4 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useMutation, type UseQueryResult } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
@@ -38,10 +38,11 @@ function Preview({ query }: { query: UseQueryResult<ReportFiles> }) {
   const { HtmlView, PdfView } = useServices();
   const { sync } = useUserData();
   const isOnline = useIsOnline();
+  const pull = useMutation({ mutationFn: () => sync.syncNow() });
   const { html, pdfUri } = query.data ?? {};
   if (html) return <HtmlView label={PREVIEW_LABEL} html={html} />;
   if (pdfUri) return <PdfView label={PREVIEW_LABEL} uri={pdfUri} />;
-  if (query.isFetching) return <PageSkeleton />;
+  if (query.isFetching || pull.isPending) return <PageSkeleton />;
   if (query.isError) {
     return (
       <FailureMessage
@@ -56,7 +57,7 @@ function Preview({ query }: { query: UseQueryResult<ReportFiles> }) {
       artwork="hourglass-not-done"
       title="Not backed up yet"
       message="Open Lovage on the phone that made this report, while it's online."
-      action={{ label: 'Check again', onPress: () => sync.requestSync() }}
+      action={{ label: 'Check again', onPress: pull.mutate }}
     />
   );
 }

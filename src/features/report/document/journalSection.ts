@@ -15,9 +15,9 @@ import { buildRow, buildTable, type Cell, emphasizeText, muteText } from '../lay
 import { buildSection } from '../layout/text';
 
 const COLUMNS = [
-  { label: 'Time', width: 52 },
-  { label: 'Entry', width: 62 },
-  { label: 'Details', width: 162 },
+  { label: 'Time', width: 56 },
+  { label: 'Entry', width: 66 },
+  { label: 'Details', width: 154 },
   { label: 'Ingredients or note', width: 234 },
 ];
 const DAY_HEADING_HEIGHT = 22;

@@ -1,4 +1,5 @@
 import { DISCLAIMER } from '@/features/safety';
+import { formatTime } from '@/time/format';
 import { addCalendarDays } from '@/time/localDate';
 
 import { buildReportHtml } from './reportHtml';
@@ -151,6 +152,12 @@ describe('the whole report', () => {
     const meal = buildRecord('meals', { eatenAt: '2026-06-19T20:00:00Z', utcOffsetMinutes: 720 });
     const [, page] = await buildPages([meal]);
     expect(page).toMatch(/Saturday.* 0?8:00.* Meal Porridge/);
+  });
+
+  it('keeps the widest time and severity on one line each', async () => {
+    const html = await buildHtml([buildFlare({ severity: 10 })]);
+    expect(html).toContain(`>${formatTime(TIMESTAMP)}</p>`);
+    expect(html).toContain('>Flare 10/10</p>');
   });
 
   it('ends every page with the disclaimer and its number', async () => {

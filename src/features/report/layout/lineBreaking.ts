@@ -4,12 +4,12 @@
  */
 
 const WIDTH_CLASSES: [pattern: RegExp, width: number][] = [
-  [/^[ ijlI.,:;'’|!]/, 0.28],
+  [/^[\sijlI.,:;'’|!·]/, 0.28],
   [/^[frt()[\]"-]/, 0.37],
   [/^[cksvxyz/]/, 0.53],
   [/^[mwMæ%&]/, 0.9],
   [/^[W@Æœ]/, 1.02],
-  [/^[a-z\dà-ÿ]$/, 0.58],
+  [/^[a-z\dà-ÿ–−±]$/, 0.58],
   [/^[A-Z]/, 0.76],
   [/^[\p{Extended_Pictographic}\u{1f1e6}-\u{1f1ff}]|\ufe0f/u, 1.4],
   [/^[жмфшщыюω]/, 0.86],
@@ -20,7 +20,7 @@ const DEFAULT_WIDTH = 1.05;
 
 // A flag, or a character with its marks, skin tone and joined emoji. Hermes has no Intl.Segmenter.
 const GRAPHEME = /[\u{1f1e6}-\u{1f1ff}]{2}|.(?:\p{Mn}|\p{Me}|[\u{1f3fb}-\u{1f3ff}]|\u200d.)*/gu;
-const LINE_BREAK = /\s*[\n\r\u2028\u2029]\s*/;
+const LINE_BREAK = /[\n\r\u2028\u2029]/;
 
 const widthByGrapheme = new Map<string, number>();
 
@@ -58,8 +58,8 @@ function wrapParagraph(paragraph: string, maxWidth: number): string[] {
 
 /** Returns lines of at most `maxWidth` ems. Line breaks are kept, and blank lines are dropped. */
 export function wrapText(text: string, maxWidth: number): string[] {
-  const paragraphs = text.trim().split(LINE_BREAK).filter(Boolean);
-  return paragraphs.flatMap((paragraph) => wrapParagraph(paragraph, maxWidth));
+  const paragraphs = text.split(LINE_BREAK).map((paragraph) => paragraph.trim());
+  return paragraphs.filter(Boolean).flatMap((paragraph) => wrapParagraph(paragraph, maxWidth));
 }
 
 /** Returns `text` as one line of at most `maxWidth` ems, with an ellipsis if it was shortened. */
