@@ -5,6 +5,7 @@ export const PRIVACY_NOTES = [
     paragraphs: [
       "Your email, entries, photos and reports are stored on this phone and on Lovage's own server, which keeps your phones in step and runs the analysis.",
       'There are no adverts and no tracking. A report or an export goes only where you share it.',
+      'A report has your notes, and any Flare Support message of yours that mentions a warning sign such as blood or a fever. You see it before you share it.',
     ],
   },
   {

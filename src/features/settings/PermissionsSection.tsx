@@ -40,6 +40,12 @@ export function PermissionsSection() {
           title="Notifications"
           deniedHint="Reminders can't be shown. Tap to allow them."
         />
+        <PermissionRow
+          service="speech"
+          icon="mic-none"
+          title="Microphone"
+          deniedHint="Voice is hidden until you allow the microphone and speech recognition."
+        />
       </ListGroup>
     </Section>
   );
