@@ -22,6 +22,8 @@ export function usePermission(owner: PermissionOwner): Permission {
 
   async function requestPermission() {
     const state = await service.requestPermission();
+    // A read that began before the answer would overwrite it.
+    await queryClient.cancelQueries({ queryKey });
     queryClient.setQueryData(queryKey, state);
     return state;
   }
