@@ -3,6 +3,7 @@ import type { Services } from '@/services';
 import { TextInput } from 'react-native';
 
 import { FakeBillingService } from './FakeBillingService';
+import { createFakeCamera } from './fakeCamera';
 import { createFakePhotos } from './fakePhotos';
 import { fakePrint } from './fakePrint';
 import { createFakeReminders } from './fakeReminders';
@@ -13,6 +14,7 @@ import { createFakeSpeech } from './fakeSpeech';
 export function createFakeServices(settings: FakeSettingsStore) {
   return {
     billing: new FakeBillingService(async () => settings.getState().purchaseOutcome),
+    camera: createFakeCamera(settings),
     createUuid: () => crypto.randomUUID(),
     network: {
       watchConnection(onChange) {

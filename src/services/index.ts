@@ -4,6 +4,7 @@ import { type ComponentType, createContext, use } from 'react';
 import type { TextInputProps } from 'react-native';
 
 import type { BillingService } from './billing';
+import type { CameraService } from './camera';
 import type { DateTimeInputProps } from './DateTimeInput';
 import type { HtmlViewProps, PdfViewProps } from './documentViews';
 import type { FileService } from './files';
@@ -20,6 +21,7 @@ import type { SqliteService } from './sqlite';
 export interface Services {
   apiUrl: string;
   billing: BillingService;
+  camera: CameraService;
   createUuid: () => string;
   DateTimeInput: ComponentType<DateTimeInputProps>;
   files: FileService;

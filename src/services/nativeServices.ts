@@ -4,6 +4,7 @@ import { openSettings } from 'expo-linking';
 
 import type { Services } from '.';
 import { serverBilling } from './billing';
+import { nativeCamera } from './camera';
 import { NativeDateTimeInput } from './DateTimeInput';
 import { NativeHtmlView, NativePdfView } from './documentViews';
 import { nativeFiles } from './files';
@@ -21,6 +22,7 @@ export function createNativeServices(apiUrl: string): Services {
   return {
     apiUrl,
     billing: serverBilling,
+    camera: nativeCamera,
     createUuid: randomUUID,
     DateTimeInput: NativeDateTimeInput,
     files: nativeFiles,

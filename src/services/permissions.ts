@@ -5,3 +5,12 @@ export interface PermissionService {
   getPermission(): Promise<PermissionState>;
   requestPermission(): Promise<PermissionState>;
 }
+
+/** Converts the permission response of an Expo module. */
+export function getPermissionState(response: {
+  granted: boolean;
+  canAskAgain: boolean;
+}): PermissionState {
+  if (response.granted) return 'granted';
+  return response.canAskAgain ? 'undetermined' : 'denied';
+}

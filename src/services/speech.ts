@@ -7,7 +7,7 @@ import {
 } from 'expo-speech-recognition';
 import { Platform } from 'react-native';
 
-import type { PermissionService, PermissionState } from './permissions';
+import { getPermissionState, type PermissionService } from './permissions';
 
 export type SpeechFailure = 'interrupted' | 'network' | 'unavailable';
 
@@ -184,11 +184,6 @@ class NativeSpeechSession implements SpeechSession {
     for (const subscription of this.subscriptions) subscription.remove();
     this.restoreAudioCategory();
   }
-}
-
-function getPermissionState(response: { granted: boolean; canAskAgain: boolean }): PermissionState {
-  if (response.granted) return 'granted';
-  return response.canAskAgain ? 'undetermined' : 'denied';
 }
 
 /** On iOS the permission covers both the microphone and speech recognition. */

@@ -35,6 +35,12 @@ export function PermissionsSection() {
     <Section title="Permissions">
       <ListGroup>
         <PermissionRow
+          service="camera"
+          icon="photo-camera"
+          title="Camera"
+          deniedHint="Photos can only come from your gallery. Tap to allow the camera."
+        />
+        <PermissionRow
           service="reminders"
           icon="notifications-none"
           title="Notifications"
