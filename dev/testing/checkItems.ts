@@ -10,7 +10,7 @@ export function buildCheckItem(fields: Partial<FodmapCheckItem> = {}): FodmapChe
     usualIngredients: [],
     unreadWords: [],
     conflicts: [],
-    conflictsTriggerIds: [],
+    conflictsTriggerIds: fields.conflicts?.map((conflict) => conflict.triggerId) ?? [],
     question: null,
     ...fields,
   };

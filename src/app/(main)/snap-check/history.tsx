@@ -1,0 +1,1 @@
+export { PastChecksScreen as default } from '@/features/snap-check';

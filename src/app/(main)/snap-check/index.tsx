@@ -1,0 +1,1 @@
+export { SnapCheckScreen as default } from '@/features/snap-check';

@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { SubscriptionGate } from '@/features/subscription';
+
+import type { CheckKind } from '../checkKinds';
+import { AnalysisStep } from './AnalysisStep';
+import { CameraStep } from './CameraStep';
+import { useCameraPermissionPrompt } from './useCameraPermissionPrompt';
+import { usePhotoAnalysis } from './usePhotoAnalysis';
+
+function CaptureSteps() {
+  const [kind, setKind] = useState<CheckKind>('menu');
+  const { analysis, startAnalysis } = usePhotoAnalysis((id) => router.push(`/snap-check/${id}`));
+  useCameraPermissionPrompt();
+
+  if (analysis) return <AnalysisStep {...analysis} />;
+  return (
+    <CameraStep
+      kind={kind}
+      onKindChange={setKind}
+      onPhoto={(uri) => startAnalysis({ uri, kind })}
+    />
+  );
+}
+
+export function SnapCheckScreen() {
+  return (
+    <SubscriptionGate feature="snapCheck">
+      <CaptureSteps />
+    </SubscriptionGate>
+  );
+}
