@@ -13,7 +13,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import { Keyboard, TextInput, View } from 'react-native';
+import { Keyboard, TextInput, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, spacing } from '../tokens/metrics';
@@ -41,6 +41,13 @@ interface SheetProps {
   /** Must unmount the sheet. */
   onClose: () => void;
   children: ReactNode;
+}
+
+/** Renders in the sheet's portal, and so reads the window's insets rather than the screen's. */
+function SheetFooter({ style, ...props }: ViewProps) {
+  const styles = useStyles();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.lg);
+  return <View style={[styles.footer, { paddingBottom }, style]} {...props} />;
 }
 
 /** A modal bottom sheet that is open for as long as it is mounted. */
@@ -118,15 +125,12 @@ export function Sheet(props: SheetProps) {
             </View>
           </BottomSheetScrollView>
           {/* The sheet takes its height from the scroll view, so the footer overlaps its padding. */}
-          <View
+          <SheetFooter
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[
-              styles.footer,
-              { marginTop: -footerHeight, paddingBottom: Math.max(insets.bottom, spacing.lg) },
-            ]}
+            style={{ marginTop: -footerHeight }}
           >
             {footer}
-          </View>
+          </SheetFooter>
         </View>
       </TextInputContext>
     </BottomSheetModal>

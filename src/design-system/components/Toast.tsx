@@ -19,6 +19,8 @@ const useToastStore = create<{ toast: { message: string; action?: Action } | nul
   toast: null,
 }));
 
+const useOffsetStore = create(() => ({ offset: 0 }));
+
 export function showToast(message: string, action?: Action): void {
   useToastStore.setState({ toast: { message, action } });
   AccessibilityInfo.announceForAccessibility(message);
@@ -28,10 +30,19 @@ export function hideToast(): void {
   useToastStore.setState({ toast: null });
 }
 
+/** Raises toasts by `offset` while the caller, a bar below the screens, is mounted. */
+export function useToastOffset(offset: number): void {
+  useEffect(() => {
+    useOffsetStore.setState({ offset });
+    return () => useOffsetStore.setState({ offset: 0 });
+  }, [offset]);
+}
+
 export function ToastHost() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
+  const { offset } = useOffsetStore();
   useEffect(() => {
     if (!toast) return;
     const timer = setTimeout(hideToast, toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS);
@@ -46,7 +57,7 @@ export function ToastHost() {
       entering={FadeIn.duration(durationsMs.transition)}
       style={[
         styles.toast,
-        { bottom: insets.bottom + BOTTOM_OFFSET, pointerEvents: action ? 'auto' : 'none' },
+        { bottom: insets.bottom + offset + BOTTOM_OFFSET, pointerEvents: action ? 'auto' : 'none' },
       ]}
     >
       <Text variant="label" color="page" scaleLimit="control" isFlexible numberOfLines={3}>
