@@ -10,7 +10,7 @@ interface FileStore {
   keys(): Iterable<string> | Promise<string[]>;
 }
 
-async function fetchDataUri(uri: string, init?: RequestInit): Promise<string> {
+export async function fetchDataUri(uri: string, init?: RequestInit): Promise<string> {
   if (uri.startsWith('data:')) return uri;
   const response = await fetch(uri, init);
   if (!response.ok) throw new Error(`GET ${uri} returned status ${response.status}`);

@@ -2,6 +2,7 @@ import { showToast } from '@/design-system';
 import type { Services } from '@/services';
 import { TextInput } from 'react-native';
 
+import { fakeAudio } from './fakeAudio';
 import { FakeBillingService } from './FakeBillingService';
 import { createFakeCamera } from './fakeCamera';
 import { createFakePhotos } from './fakePhotos';
@@ -13,6 +14,7 @@ import { createFakeSpeech } from './fakeSpeech';
 /** The stand-ins that the browser preview and Jest share. */
 export function createFakeServices(settings: FakeSettingsStore) {
   return {
+    audio: fakeAudio,
     billing: new FakeBillingService(async () => settings.getState().purchaseOutcome),
     camera: createFakeCamera(settings),
     createUuid: () => crypto.randomUUID(),

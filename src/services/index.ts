@@ -3,6 +3,7 @@
 import { type ComponentType, createContext, use } from 'react';
 import type { TextInputProps } from 'react-native';
 
+import type { AudioService } from './audio';
 import type { BillingService } from './billing';
 import type { CameraService } from './camera';
 import type { DateTimeInputProps } from './DateTimeInput';
@@ -20,6 +21,7 @@ import type { SqliteService } from './sqlite';
 
 export interface Services {
   apiUrl: string;
+  audio: AudioService;
   billing: BillingService;
   camera: CameraService;
   createUuid: () => string;

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { openSettings } from 'expo-linking';
 
 import type { Services } from '.';
+import { nativeAudio } from './audio';
 import { serverBilling } from './billing';
 import { nativeCamera } from './camera';
 import { NativeDateTimeInput } from './DateTimeInput';
@@ -21,6 +22,7 @@ import { nativeSqlite } from './sqlite';
 export function createNativeServices(apiUrl: string): Services {
   return {
     apiUrl,
+    audio: nativeAudio,
     billing: serverBilling,
     camera: nativeCamera,
     createUuid: randomUUID,
