@@ -1,0 +1,2 @@
+export { ArticleScreen } from './ArticleScreen';
+export { LearnScreen } from './LearnScreen';
