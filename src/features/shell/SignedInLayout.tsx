@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 
 import { SheetInputContext } from '@/design-system';
 import { useSession } from '@/features/accounts';
+import { MeditationsProvider, MiniPlayerLayout } from '@/features/meditations';
 import { OnboardingScreen } from '@/features/onboarding';
 import { useProfile } from '@/features/profile';
 import { ReminderScheduler } from '@/features/reminders';
@@ -17,7 +18,11 @@ function AccountScreens() {
   if (profile === null) return <OnboardingScreen />;
   return (
     <>
-      <AppStack />
+      <MeditationsProvider>
+        <MiniPlayerLayout>
+          <AppStack />
+        </MiniPlayerLayout>
+      </MeditationsProvider>
       <ReminderScheduler />
     </>
   );
