@@ -5,6 +5,8 @@ import { TextInput } from 'react-native';
 import { fakeAudio } from './fakeAudio';
 import { FakeBillingService } from './FakeBillingService';
 import { createFakeCamera } from './fakeCamera';
+import { createFakeLocation } from './fakeLocation';
+import { fakeMaps } from './fakeMaps';
 import { createFakePhotos } from './fakePhotos';
 import { fakePrint } from './fakePrint';
 import { createFakeReminders } from './fakeReminders';
@@ -18,6 +20,8 @@ export function createFakeServices(settings: FakeSettingsStore) {
     billing: new FakeBillingService(async () => settings.getState().purchaseOutcome),
     camera: createFakeCamera(settings),
     createUuid: () => crypto.randomUUID(),
+    location: createFakeLocation(settings),
+    maps: fakeMaps,
     network: {
       watchConnection(onChange) {
         onChange(settings.getState().isOnline);
@@ -25,6 +29,7 @@ export function createFakeServices(settings: FakeSettingsStore) {
       },
     },
     openSystemSettings: async () => showToast("On a phone, this opens the system's settings"),
+    openUrl: async (url) => showToast(`On a phone, this opens ${url}`),
     photos: createFakePhotos(settings),
     print: fakePrint,
     reminders: createFakeReminders(settings),

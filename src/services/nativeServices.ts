@@ -1,6 +1,6 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { randomUUID } from 'expo-crypto';
-import { openSettings } from 'expo-linking';
+import { openSettings, openURL } from 'expo-linking';
 
 import type { Services } from '.';
 import { nativeAudio } from './audio';
@@ -10,6 +10,8 @@ import { NativeDateTimeInput } from './DateTimeInput';
 import { NativeHtmlView, NativePdfView } from './documentViews';
 import { nativeFiles } from './files';
 import { createLiveUpdates } from './liveUpdates';
+import { nativeLocation } from './location';
+import { nativeMaps } from './maps';
 import { nativeNetwork } from './network';
 import { nativePhotos } from './photos';
 import { nativePrint } from './print';
@@ -30,9 +32,12 @@ export function createNativeServices(apiUrl: string): Services {
     files: nativeFiles,
     HtmlView: NativeHtmlView,
     liveUpdates: createLiveUpdates(apiUrl),
+    location: nativeLocation,
+    maps: nativeMaps,
     network: nativeNetwork,
     openSystemSettings: openSettings,
     PdfView: NativePdfView,
+    openUrl: openURL,
     photos: nativePhotos,
     print: nativePrint,
     reminders: nativeReminders,

@@ -52,6 +52,12 @@ export function PermissionsSection() {
           title="Microphone"
           deniedHint="Voice is hidden until you allow the microphone and speech recognition."
         />
+        <PermissionRow
+          service="location"
+          icon="my-location"
+          title="Location"
+          deniedHint="Toilets can only be found by place name. Tap to allow it."
+        />
       </ListGroup>
     </Section>
   );
