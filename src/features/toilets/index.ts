@@ -1,0 +1,1 @@
+export { ToiletsScreen } from './ToiletsScreen';
