@@ -56,7 +56,7 @@ test('toilets nearby', async ({ phone, page }) => {
 
   await phone.changeSettings({ position: { lat: 53.55, lng: 10 } });
   await phone.pressControl('Refresh');
-  await phone.expectText('Last results');
+  await phone.expectText('Saved toilets');
   await phone.captureScreen('toilets/offline-distant');
 });
 
@@ -65,10 +65,10 @@ test('toilets by place name', async ({ phone }) => {
   await phone.expectText('Open settings');
   await phone.captureScreen('toilets/denied');
 
-  await phone.fillField(SEARCH_LABEL, 'hamburg');
+  await phone.fillField(SEARCH_LABEL, 'berlin h');
   await phone.expectText(/^Source: GeoNames/);
   await phone.captureScreen('toilets/places');
-  await phone.pressControl(/^Hamburg Dammtor/);
+  await phone.pressControl(/^Berlin Hauptbahnhof/);
   await phone.expectText('Directions');
   await phone.captureScreen('toilets/place-results');
 

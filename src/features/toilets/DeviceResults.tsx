@@ -1,3 +1,5 @@
+import { Callout } from '@/design-system';
+import { useServices } from '@/services';
 import { useIsOnline } from '@/sync';
 
 import { LocationFailureMessage } from './LocationFailureMessage';
@@ -9,18 +11,33 @@ import type { DeviceLocation } from './useDeviceLocation';
 
 const MAX_PRECISE_ACCURACY_METRES = 500;
 
+function ApproximateLocationNotice() {
+  const { openSystemSettings } = useServices();
+  return (
+    <Callout
+      icon="location-searching"
+      title="Your location is approximate"
+      action={{ label: 'Open settings', onPress: openSystemSettings }}
+    >
+      Another toilet may be nearer. Check that precise location is on.
+    </Callout>
+  );
+}
+
 /** The toilets around the device, or the reason why its position is unknown. */
 export function DeviceResults({ location }: { location: DeviceLocation }) {
   const { fix, failure, isLastKnown, isLocating, refreshFix } = location;
   const isOnline = useIsOnline();
 
   if (fix) {
+    const isApproximate = !isLocating && (fix.accuracyMetres ?? 0) > MAX_PRECISE_ACCURACY_METRES;
+    const label = isLastKnown ? 'Near your last known location' : 'Near you';
     return (
       <ToiletResults
         origin={fix.position}
         icon="near-me"
-        label={isLastKnown ? 'Near your last known location' : 'Near you'}
-        isApproximate={!isLocating && (fix.accuracyMetres ?? 0) > MAX_PRECISE_ACCURACY_METRES}
+        label={isApproximate ? 'Near your approximate location' : label}
+        notice={isApproximate && <ApproximateLocationNotice />}
         isUpdating={isLocating}
         onRefresh={refreshFix}
       />

@@ -28,7 +28,7 @@ export function SavedResults({ origin, isOffline, onRetry }: SavedResultsProps) 
       <StateMessage
         artwork={isOffline ? 'satellite-antenna' : 'fallen-leaf'}
         title={title}
-        message="Lovage can't look up toilets right now. Your maps app may still find one."
+        message="Your maps app may still find a toilet nearby."
       >
         <Button icon="map" {...mapsSearchAction} />
         {retryAction && <Button variant="text" {...retryAction} />}

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import type { NearbyToilet, NearbyToiletList } from '@/api';
 import { Button, Column, ListGroup, ListSkeleton, Section, Skeleton, Text } from '@/design-system';
 import type { Position } from '@/services/location';
@@ -29,9 +31,10 @@ interface ToiletListProps {
   list: NearbyToiletList;
   origin?: Position;
   isSaved?: boolean;
+  notice?: ReactNode;
 }
 
-export function ToiletList({ list, origin, isSaved }: ToiletListProps) {
+export function ToiletList({ list, origin, isSaved, notice }: ToiletListProps) {
   const items = measureToilets(list.items, origin);
   const nearestItem = items.find(isWalkable);
   const otherItems = items.filter((item) => item !== nearestItem);
@@ -42,8 +45,9 @@ export function ToiletList({ list, origin, isSaved }: ToiletListProps) {
       ) : (
         <MapsSearchButton origin={origin} />
       )}
+      {notice}
       {otherItems.length > 0 && (
-        <Section title={nearestItem ? 'Also nearby' : 'Last results'}>
+        <Section title={nearestItem ? 'Also nearby' : 'Saved toilets'}>
           <ListGroup>
             {otherItems.map((item) => (
               <ToiletRow key={item.toilet.id} {...item} />

@@ -1,6 +1,7 @@
+import type { ReactNode } from 'react';
+
 import { NetworkError } from '@/api';
-import { Button, Callout, StateMessage } from '@/design-system';
-import { useServices } from '@/services';
+import { Button, StateMessage } from '@/design-system';
 import type { Position } from '@/services/location';
 import { useIsOnline } from '@/sync';
 
@@ -26,26 +27,14 @@ function NoToiletsMessage({ origin, isInCoverage }: { origin: Position; isInCove
   );
 }
 
-function ApproximateLocationNotice() {
-  const { openSystemSettings } = useServices();
-  return (
-    <Callout
-      icon="location-searching"
-      title="Your location is approximate"
-      action={{ label: 'Open settings', onPress: openSystemSettings }}
-    >
-      Another toilet may be nearer. Check that precise location is on.
-    </Callout>
-  );
-}
-
 interface ToiletResultsProps extends OriginBarProps {
   origin: Position;
-  isApproximate?: boolean;
+  /** Shown below the nearest toilet. */
+  notice?: ReactNode;
 }
 
 /** The toilets around `origin`, which is the device's position or a chosen place. */
-export function ToiletResults({ origin, isApproximate, ...barProps }: ToiletResultsProps) {
+export function ToiletResults({ origin, notice, ...barProps }: ToiletResultsProps) {
   const { data: list, error, isFetching, refetch } = useNearbyToilets(origin);
   const isOffline = !useIsOnline() || error instanceof NetworkError;
 
@@ -62,7 +51,7 @@ export function ToiletResults({ origin, isApproximate, ...barProps }: ToiletResu
     if (list.items.length === 0) {
       return <NoToiletsMessage origin={origin} isInCoverage={list.isInCoverage} />;
     }
-    return <ToiletList list={list} origin={origin} />;
+    return <ToiletList list={list} origin={origin} notice={notice} />;
   }
 
   return (
@@ -72,7 +61,6 @@ export function ToiletResults({ origin, isApproximate, ...barProps }: ToiletResu
         isUpdating={barProps.isUpdating || isFetching}
         onRefresh={refreshResults}
       />
-      {isApproximate && <ApproximateLocationNotice />}
       {renderContent()}
     </>
   );

@@ -4,6 +4,7 @@ import { buildPlace, buildToilet } from '../../../dev/testing/toilets';
 describe('listToiletDetails', () => {
   it.each([
     [{}, []],
+    [{ hours: 'Mon 09:00–17:00; Sun closed' }, ['Mon 09:00–17:00\nSun closed']],
     [{ hasFee: false }, ['Free']],
     [{ hasFee: true }, ['Fee charged']],
     [{ hasFee: true, feeAmount: '50p' }, ['50p']],

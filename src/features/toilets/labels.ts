@@ -17,9 +17,9 @@ export function listToiletDetails(toilet: NearbyToilet): ToiletDetail[] {
   const { isCustomersOnly, hours, hasFee, feeAmount, accessibility } = toilet;
   const details: ToiletDetail[] = [];
   if (isCustomersOnly) details.push({ icon: 'storefront', label: 'Customers only' });
-  if (hours) details.push({ icon: 'schedule', label: hours });
+  if (hours) details.push({ icon: 'schedule', label: hours.replaceAll('; ', '\n') });
   if (hasFee !== null) {
-    details.push({ icon: 'toll', label: hasFee ? (feeAmount ?? 'Fee charged') : 'Free' });
+    details.push({ icon: 'payments', label: hasFee ? (feeAmount ?? 'Fee charged') : 'Free' });
   }
   if (accessibility) details.push(ACCESSIBILITY_DETAILS[accessibility]);
   return details;

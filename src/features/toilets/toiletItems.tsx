@@ -43,7 +43,7 @@ function ToiletDetails({
   const details = listToiletDetails(toilet);
   if (details.length === 0) return null;
   return (
-    <Row isWrapping style={styles.details}>
+    <Row isWrapping align="flex-start" style={styles.details}>
       {details.map(({ icon, label }) => (
         <Row key={icon} gap="xs" align="flex-start" style={styles.detail}>
           <Icon name={icon} size="small" color={color} />
@@ -66,7 +66,7 @@ export function NearestToiletCard({
   // The distance is 0 when the user searched for this toilet by name.
   const isAtOrigin = distanceMetres === 0;
   return (
-    <Card tone="selected" gap="lg">
+    <Card tone="selected" gap="md">
       <Column gap="xs">
         <Row gap="md">
           <Column isFlexible>
@@ -82,7 +82,6 @@ export function NearestToiletCard({
         <Text variant="headline" numberOfLines={3}>
           {toilet.name}
         </Text>
-        <ToiletDetails toilet={toilet} color="selected" />
       </Column>
       <Button
         label="Directions"
@@ -90,6 +89,7 @@ export function NearestToiletCard({
         icon="directions-walk"
         onPress={openDirections}
       />
+      <ToiletDetails toilet={toilet} color="selected" />
     </Card>
   );
 }
