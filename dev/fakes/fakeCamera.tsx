@@ -20,6 +20,7 @@ export function createFakeCamera(settings: FakeSettingsStore): CameraService {
         testID="camera-preview"
         alt=""
         source={photoUri}
+        contentFit="contain"
         style={[StyleSheet.absoluteFill, { opacity: isTorchOn ? 1 : UNLIT_OPACITY }]}
       />
     );

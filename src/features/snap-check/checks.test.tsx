@@ -148,9 +148,10 @@ describe('a plate', () => {
     await expectStoredItems(api, [{ name: 'Salmon' }]);
   });
 
-  it('includes text left in the search box, without repeats', async () => {
+  it('adds a typed list of foods without repeats', async () => {
     const { api } = await openCheck(RECOGNIZED_PLATE);
     await fillField('Search foods', 'SALMON, peas,');
+    await pressControl('Add “SALMON, peas,”');
     await pressControl('Check 3 foods');
     await expectStoredItems(api, [{ name: 'Salmon' }, { name: 'Quinoa' }, { name: 'Peas' }]);
   });

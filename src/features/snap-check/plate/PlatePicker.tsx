@@ -73,8 +73,6 @@ export function PlatePicker({ check }: { check: FodmapCheck }) {
   const [foods, setFoods] = useState(initialFoods);
   const [query, setQuery] = useState('');
   const isSearching = query.trim() !== '';
-  // Text that is still in the search box is checked too.
-  const submittedFoods = addFoods(foods, parseTypedFoods(query));
   const confirmation = useMutation({
     mutationFn: useCheckEditor(check).replaceItems,
     onSuccess: playSaveHaptic,
@@ -92,15 +90,16 @@ export function PlatePicker({ check }: { check: FodmapCheck }) {
     setFoods(foods.filter((food) => !hasSameName(food, removedFood)));
   }
 
-  const foodCount = submittedFoods.length;
-  const footer = (
+  const foodCount = foods.length;
+  // Search results take the footer's space above the keyboard.
+  const footer = !isSearching && (
     <>
       <RatingError error={confirmation.error} />
       <Button
         label={foodCount > 0 ? `Check ${formatCount(foodCount, 'food')}` : 'Check foods'}
         isDisabled={foodCount === 0}
         isLoading={confirmation.isPending}
-        onPress={() => confirmation.mutate(submittedFoods)}
+        onPress={() => confirmation.mutate(foods)}
       />
     </>
   );
