@@ -15,6 +15,7 @@ export { ProgressBar } from './components/ProgressBar';
 export { Ring } from './components/Ring';
 export { ScalePicker } from './components/ScalePicker';
 export { navigateBack, Screen } from './components/Screen';
+export { SearchScreen } from './components/SearchScreen';
 export { FieldError, Section } from './components/Section';
 export { SegmentedControl } from './components/SegmentedControl';
 export { Selectable } from './components/Selectable';
