@@ -1,6 +1,6 @@
 """The base class and field types of every request and response body."""
 
-from datetime import date
+from datetime import UTC, date, datetime
 from typing import Annotated, Literal
 
 from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, StringConstraints
@@ -35,6 +35,12 @@ def validate_year(value: date) -> date:
     return value
 
 
+def validate_utc_year(value: datetime) -> datetime:
+    """The database returns `value` in UTC, and a response validates that form again."""
+    validate_year(value.astimezone(UTC))
+    return value
+
+
 # PostgreSQL cannot store U+0000, so every string that reaches a query carries this validator.
 WithoutNul = AfterValidator(reject_nul_character)
 
@@ -44,7 +50,9 @@ Name = Annotated[
     WithoutNul,
 ]
 Note = Annotated[str, StringConstraints(max_length=MAX_NOTE_LENGTH), WithoutNul]
-Timestamp = Annotated[AwareDatetime, AfterValidator(validate_year)]
+Timestamp = Annotated[
+    AwareDatetime, AfterValidator(validate_year), AfterValidator(validate_utc_year)
+]
 LocalDate = Annotated[date, AfterValidator(validate_year)]
 TimeOfDay = Annotated[str, StringConstraints(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]
 MediaKey = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9_-]{1,64}$")]

@@ -42,14 +42,15 @@ def test_oversized_body_error_names_limit(user):
 @pytest.mark.parametrize(
     ("field", "value"),
     [
-        ("name", " "),
-        ("name", "x" * 201),
-        ("name", "a\0b"),
-        ("name", "\ud83d"),
-        ("eatenAt", "2026-05-27T08:00:00"),
-        ("eatenAt", "0001-01-01T00:00:00+14:00"),
+        pytest.param("name", " ", id="blank"),
+        pytest.param("name", "x" * 201, id="too long"),
+        pytest.param("name", "a\0b", id="U+0000"),
+        pytest.param("name", "\ud83d", id="lone surrogate"),
+        pytest.param("eatenAt", "2026-05-27T08:00:00", id="no offset"),
+        pytest.param("eatenAt", "0001-01-01T00:00:00+14:00", id="year 1"),
+        pytest.param("eatenAt", "1970-01-01T00:30:00+01:00", id="year 1969 in UTC"),
+        pytest.param("eatenAt", "2999-12-31T23:00:00-05:00", id="year 3000 in UTC"),
     ],
-    ids=["blank", "too long", "U+0000", "lone surrogate", "no offset", "year 1"],
 )
 def test_validation_error_names_field(user, field, value):
     response = user.put_record("meals", **{field: value})
