@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated, Any
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, field_validator
 
 from lovage.records.schemas import CollectionName
 from lovage.schemas import ApiModel, Name, Timestamp
@@ -13,6 +13,11 @@ MAX_PAGE_SIZE = 1000
 class PageQuery(ApiModel):
     cursor: Annotated[int, Field(ge=0, lt=2**53)] = 0
     limit: Annotated[int, Field(ge=1, le=MAX_PAGE_SIZE)] = MAX_PAGE_SIZE
+
+    @field_validator("cursor", mode="before")
+    @classmethod
+    def replace_empty_cursor(cls, cursor: object) -> object:
+        return cursor or 0
 
 
 class DeleteQuery(ApiModel):
