@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 import time_machine
 
+from tests.api_user import get_timestamp
 from tests.experiments.experiment_records import (
     TRIGGER_SEVERITIES,
     create_experiment,
@@ -76,6 +77,14 @@ def test_abandoned_experiment_has_no_verdict_or_summary(user):
     stored = edit_record(user, "experiments", experiment, state="abandoned")
 
     assert (stored["state"], stored["verdict"], stored["summary"]) == ("abandoned", None, None)
+
+
+def test_experiment_abandoned_offline_is_completed_at_the_time_of_that_edit(user):
+    updated_at = get_timestamp(days=-3)
+
+    experiment = create_experiment(user, day_index=5, state="abandoned", updatedAt=updated_at)
+
+    assert experiment["completedAt"] == experiment["updatedAt"]
 
 
 def test_abandoned_experiment_ignores_a_queued_check_in(user):

@@ -1,5 +1,6 @@
 """Writing the columns that the server owns: state, verdict, summary and completed_at."""
 
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import inspect, select
@@ -15,18 +16,25 @@ from lovage.records.lookup import get_record
 from lovage.records.revisions import commit_changes, increment_revision, mark_changed
 
 
+def compute_completed_at(experiment: Experiment, now: datetime) -> datetime | None:
+    if experiment.state == "active":
+        return None
+    # An experiment that was abandoned offline ended at the time of that edit.
+    end_time = experiment.updated_at if experiment.state == "abandoned" else now
+    return min(end_time, experiment.completed_at or now, get_day_start(experiment, DAY_COUNT + 1))
+
+
 def update_result(experiment: Experiment) -> None:
     """Recompute the result. The caller holds the user's write lock, and commits."""
     now = get_current_time()
     outcome = read_outcome(experiment, now)
     has_summary = outcome.state in ("completed", "inconclusive")
     summary = compose_summary(load_week_logs(experiment), outcome.verdict) if has_summary else None
-    completed_at = experiment.completed_at or min(now, get_day_start(experiment, DAY_COUNT + 1))
 
     experiment.state = outcome.state
     experiment.verdict = outcome.verdict
     experiment.summary = summary
-    experiment.completed_at = None if outcome.state == "active" else completed_at
+    experiment.completed_at = compute_completed_at(experiment, now)
     if db.session.is_modified(experiment):
         mark_changed(experiment)
         db.session.flush()
