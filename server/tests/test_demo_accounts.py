@@ -31,6 +31,6 @@ def test_second_seeding_adds_nothing(app):
     assert seed_and_sign_in(app).get(f"/sync?cursor={cursor}").json["changes"] == []
 
 
-def test_dev_server_refuses_database_that_it_did_not_initialise(app):
+def test_dev_server_refuses_database_that_it_did_not_initialize(app):
     with app.app_context(), pytest.raises(SystemExit, match="did not initialise"):
         migrate_dev_database()

@@ -44,7 +44,7 @@ def measure_loudness(samples: Samples) -> float:
     return float(loudness)
 
 
-def normalise_loudness(samples: Samples, target_lufs: float) -> Samples:
+def normalize_loudness(samples: Samples, target_lufs: float) -> Samples:
     gain: float = 10 ** ((target_lufs - measure_loudness(samples)) / 20)
     return samples * gain
 

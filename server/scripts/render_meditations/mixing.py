@@ -4,12 +4,12 @@ import hashlib
 
 from lovage.meditations.library import get_audio_path
 from lovage.meditations.schemas import MeditationSession
-from scripts.render_meditations.ffmpeg import Samples, encode_aac, normalise_loudness
-from scripts.render_meditations.narration import synthesise_narration
+from scripts.render_meditations.ffmpeg import Samples, encode_aac, normalize_loudness
+from scripts.render_meditations.narration import synthesize_narration
 from scripts.render_meditations.tones import (
     create_fade_envelope,
-    synthesise_bed,
-    synthesise_breathing_cues,
+    synthesize_bed,
+    synthesize_breathing_cues,
 )
 
 TARGET_LUFS = -20
@@ -27,16 +27,16 @@ def compute_script_digest(session: MeditationSession) -> str:
 
 
 def mix_session(session: MeditationSession) -> Samples:
-    mix = normalise_loudness(synthesise_bed(session.duration_sec), BED_LUFS)
-    cues = synthesise_breathing_cues(session.breathing, session.duration_sec)
+    mix = normalize_loudness(synthesize_bed(session.duration_sec), BED_LUFS)
+    cues = synthesize_breathing_cues(session.breathing, session.duration_sec)
     if session.is_narrated:
-        mix += normalise_loudness(cues, BACKGROUND_CUE_LUFS)
-        mix += normalise_loudness(synthesise_narration(session), TARGET_LUFS)
+        mix += normalize_loudness(cues, BACKGROUND_CUE_LUFS)
+        mix += normalize_loudness(synthesize_narration(session), TARGET_LUFS)
     else:
-        mix += normalise_loudness(cues, TARGET_LUFS)
+        mix += normalize_loudness(cues, TARGET_LUFS)
     fade_out_sec = SLEEP_FADE_OUT_SEC if session.purpose == "sleep" else FADE_OUT_SEC
     mix *= create_fade_envelope(session.duration_sec, FADE_IN_SEC, fade_out_sec)
-    return normalise_loudness(mix, TARGET_LUFS)
+    return normalize_loudness(mix, TARGET_LUFS)
 
 
 def render_session(session: MeditationSession) -> None:

@@ -18,7 +18,7 @@ VOICE_FILTER = "highpass=f=90,acompressor=threshold=0.1:ratio=2:attack=5"
 SENTENCE_PAUSE_SEC = 1.4
 
 
-def synthesise_sentence(sentence: str) -> Samples:
+def synthesize_sentence(sentence: str) -> Samples:
     with TemporaryDirectory() as directory:
         output_path = Path(directory) / "sentence.wav"
         options = ["--profile", VOICE, "--rate", str(SPEECH_RATE_PERCENT), "--quality", "max"]
@@ -27,10 +27,10 @@ def synthesise_sentence(sentence: str) -> Samples:
         return decode_audio(output_path, VOICE_FILTER)
 
 
-def synthesise_paragraph(text: str) -> Samples:
+def synthesize_paragraph(text: str) -> Samples:
     """Return the speech of `text`, with a pause after each sentence."""
     pause_length = round(SENTENCE_PAUSE_SEC * SAMPLE_RATE)
-    clips = [synthesise_sentence(sentence) for sentence in re.split(r"(?<=[.?]) ", text)]
+    clips = [synthesize_sentence(sentence) for sentence in re.split(r"(?<=[.?]) ", text)]
     return np.concatenate([np.pad(clip, (0, pause_length)) for clip in clips])
 
 
@@ -49,9 +49,9 @@ def arrange_clips(clips: list[Samples], start_times_sec: list[int], duration_sec
     return track
 
 
-def synthesise_narration(session: MeditationSession) -> Samples:
+def synthesize_narration(session: MeditationSession) -> Samples:
     return arrange_clips(
-        [synthesise_paragraph(paragraph.text) for paragraph in session.transcript],
+        [synthesize_paragraph(paragraph.text) for paragraph in session.transcript],
         [paragraph.start_sec for paragraph in session.transcript],
         session.duration_sec,
     )

@@ -39,23 +39,23 @@ def create_fade_envelope(duration_sec: int, fade_in_sec: float, fade_out_sec: fl
     return np.square(np.sin(ramp * np.pi / 2))
 
 
-def synthesise_noise(duration_sec: int, seed: int) -> Samples:
+def synthesize_noise(duration_sec: int, seed: int) -> Samples:
     """Return band-limited noise with an RMS of 1."""
     white_noise = np.random.default_rng(seed).uniform(-1, 1, duration_sec * SAMPLE_RATE)
     noise = apply_filter(white_noise, NOISE_FILTER)
     return noise / float(noise.std())
 
 
-def synthesise_bed(duration_sec: int) -> Samples:
+def synthesize_bed(duration_sec: int) -> Samples:
     time_sec = create_time_axis(duration_sec)
-    bed = BED_NOISE_AMPLITUDE * synthesise_noise(duration_sec, seed=0)
+    bed = BED_NOISE_AMPLITUDE * synthesize_noise(duration_sec, seed=0)
     for frequency_hz, amplitude, period_sec in BED_OSCILLATORS:
         modulation = 0.65 + 0.35 * np.sin(2 * np.pi * time_sec / period_sec)
         bed += amplitude * modulation * np.sin(2 * np.pi * frequency_hz * time_sec)
     return bed
 
 
-def synthesise_arpeggio(notes_hz: list[float], duration_sec: int) -> Samples:
+def synthesize_arpeggio(notes_hz: list[float], duration_sec: int) -> Samples:
     time_sec = create_time_axis(duration_sec)
     arpeggio = np.zeros_like(time_sec)
     for note_index, frequency_hz in enumerate(notes_hz):
@@ -68,18 +68,18 @@ def synthesise_arpeggio(notes_hz: list[float], duration_sec: int) -> Samples:
     return arpeggio * create_fade_envelope(duration_sec, NOTE_ATTACK_SEC, CUE_RELEASE_SEC)
 
 
-def synthesise_breath(pace: BreathingPace) -> Samples:
+def synthesize_breath(pace: BreathingPace) -> Samples:
     """Return a rising and a falling arpeggio, over noise that peaks at the end of the inhale."""
     breath_sec = pace.inhale_sec + pace.exhale_sec
-    inhale = synthesise_arpeggio(INHALE_NOTES_HZ, pace.inhale_sec)
-    exhale = synthesise_arpeggio(EXHALE_NOTES_HZ, pace.exhale_sec)
+    inhale = synthesize_arpeggio(INHALE_NOTES_HZ, pace.inhale_sec)
+    exhale = synthesize_arpeggio(EXHALE_NOTES_HZ, pace.exhale_sec)
     noise_envelope = create_fade_envelope(breath_sec, pace.inhale_sec, pace.exhale_sec)
-    noise = CUE_NOISE_AMPLITUDE * noise_envelope * synthesise_noise(breath_sec, seed=1)
+    noise = CUE_NOISE_AMPLITUDE * noise_envelope * synthesize_noise(breath_sec, seed=1)
     return np.concatenate([inhale, exhale]) + noise
 
 
-def synthesise_breathing_cues(pace: BreathingPace, duration_sec: int) -> Samples:
+def synthesize_breathing_cues(pace: BreathingPace, duration_sec: int) -> Samples:
     breath_count = (pace.end_sec - pace.start_sec) // (pace.inhale_sec + pace.exhale_sec)
-    breaths = np.tile(synthesise_breath(pace), breath_count)
+    breaths = np.tile(synthesize_breath(pace), breath_count)
     padding = (pace.start_sec * SAMPLE_RATE, (duration_sec - pace.end_sec) * SAMPLE_RATE)
     return np.pad(breaths, padding)

@@ -6,7 +6,7 @@ from operator import attrgetter
 from uuid import uuid4
 
 from lovage.journal.models import Flare, Meal, StressEntry
-from lovage.patterns.analysis import analyse_diary
+from lovage.patterns.analysis import analyze_diary
 from lovage.patterns.diary import Diary
 from lovage.patterns.playbook import Playbook
 from lovage.triggers.models import Trigger
@@ -81,7 +81,7 @@ class DiaryBuilder:
         )
 
     def run_analysis(self, *triggers):
-        return analyse_diary(self.build_diary(), Playbook(triggers))
+        return analyze_diary(self.build_diary(), Playbook(triggers))
 
 
 def build_trigger(name, status):

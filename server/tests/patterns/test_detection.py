@@ -16,7 +16,7 @@ def list_finding_names(builder, *triggers):
     return list_names(builder.run_analysis(*triggers).findings)
 
 
-def test_rice_is_not_blamed_for_the_onion_served_with_it():
+def test_rice_served_with_onion_is_not_reported():
     assert list_finding_names(DiaryBuilder().add_reactions("onion", "rice")) == ["onion"]
 
 
@@ -48,7 +48,7 @@ def test_several_foods_of_one_group_are_reported_as_the_group():
     assert (finding.kind, finding.name, finding.fodmap_group) == ("group", "mannitol", "mannitol")
 
 
-def test_group_is_not_blamed_when_its_other_foods_cause_no_flares():
+def test_group_is_not_reported_when_its_other_foods_cause_no_flares():
     builder = DiaryBuilder().add_reactions("onion")
     builder.add_meals(range(DAY_COUNT), 10, "Snack", ["bread"])
 
@@ -85,7 +85,7 @@ def test_free_text_trigger_is_found_within_a_meal_name():
     assert list_finding_names(builder, build_trigger("Zorblet", "untested")) == ["zorblet"]
 
 
-def test_flares_at_a_fixed_hour_are_not_blamed_on_the_daily_breakfast():
+def test_flares_at_a_fixed_hour_are_not_attributed_to_the_daily_breakfast():
     assert list_finding_names(DiaryBuilder().add_flares(range(0, DAY_COUNT, 2), 10)) == []
 
 
@@ -98,7 +98,7 @@ def test_daily_food_at_a_fixed_hour_is_suggested_for_a_test_instead_of_reported(
     assert (analysis.findings, analysis.next_experiment.name) == ([], "milk")
 
 
-def test_flares_before_a_food_are_not_blamed_on_it():
+def test_flares_before_a_food_are_not_attributed_to_it():
     builder = DiaryBuilder().add_meals(EXPOSURE_DAYS, 16, "Snack", ["onion"])
 
     assert list_finding_names(builder.add_flares(EXPOSURE_DAYS, 14)) == []
@@ -112,7 +112,7 @@ def test_one_flare_logged_repeatedly_is_not_a_pattern():
     assert list_finding_names(builder) == []
 
 
-def test_diary_without_a_recognisable_food_has_no_findings():
+def test_diary_without_a_recognizable_food_has_no_findings():
     builder = DiaryBuilder(logged_days=[]).add_meals(range(20), 13, "Lunch")
     builder.end_time = builder.get_time(20, 0)
 

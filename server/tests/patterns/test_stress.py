@@ -17,7 +17,7 @@ def test_flares_on_high_stress_days_are_a_stress_finding():
     assert finding.unexposed == FlareCounts(flare_count=0, total_count=30)
 
 
-def test_food_eaten_under_stress_is_not_blamed_for_the_stress():
+def test_food_eaten_under_stress_is_not_reported():
     builder = create_builder().add_flares(HIGH_STRESS_DAYS, 15)
     builder.add_meals([*HIGH_STRESS_DAYS[:5], 6, 15], 10, "Snack", ["dark chocolate"])
 

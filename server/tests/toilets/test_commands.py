@@ -10,7 +10,7 @@ from lovage.toilets.place_index import PlaceRecord
 
 MARKET = "Market,51.5,-0.1,open"
 PARK = "Park,51.501,-0.1,open"
-HARBOUR = "Harbour,-33.86,151.2,open"
+HARBOR = "Harbour,-33.86,151.2,open"
 
 
 @pytest.fixture
@@ -46,7 +46,7 @@ def test_import_accounts_for_every_row(import_rows):
 def test_import_prints_progress(import_rows, monkeypatch):
     monkeypatch.setattr("lovage.toilets.readers.import_file.PROGRESS_INTERVAL_ROWS", 2)
 
-    assert "read 2 rows" in import_rows([MARKET, PARK, HARBOUR]).stderr
+    assert "read 2 rows" in import_rows([MARKET, PARK, HARBOR]).stderr
 
 
 @pytest.mark.parametrize("options", [[], ["--name", "copy"]])
@@ -69,7 +69,7 @@ def test_rerun_deletes_toilet_that_has_closed(app, import_rows):
 def test_import_keeps_other_datasets(app, import_rows):
     import_rows([MARKET])
 
-    import_rows([HARBOUR], "--name", "sydney")
+    import_rows([HARBOR], "--name", "sydney")
 
     assert list_names(app) == ["Harbour", "Market"]
 
@@ -79,7 +79,7 @@ def test_import_keeps_other_datasets(app, import_rows):
     [
         ([], "none of 0 rows is a usable toilet"),
         ([PARK, '"Pier,51.5,-0.1,open', MARKET], "line 3: invalid CSV quoting"),
-        ([HARBOUR], "covers 0% of the area of dataset 'city.csv'"),
+        ([HARBOR], "covers 0% of the area of dataset 'city.csv'"),
     ],
 )
 def test_failed_import_changes_nothing(app, import_rows, rows, expected_cause):
@@ -103,7 +103,7 @@ def test_failure_while_writing_changes_nothing(app, import_rows, monkeypatch):
 def test_force_replaces_dataset_of_another_area(app, import_rows):
     import_rows([MARKET])
 
-    import_rows([HARBOUR], "--force")
+    import_rows([HARBOR], "--force")
 
     assert list_names(app) == ["Harbour"]
 
@@ -143,7 +143,7 @@ def test_list_prints_toilet_count(import_rows, run_command):
 
 def test_remove_deletes_only_named_dataset(app, import_rows, run_command):
     import_rows([MARKET])
-    import_rows([HARBOUR], "--name", "sydney")
+    import_rows([HARBOR], "--name", "sydney")
 
     run_command("remove", "sydney")
 

@@ -84,7 +84,7 @@ def test_unavailable_toilet_is_skipped(parse_csv, column, value, expected_cause)
     assert parse_csv(f"lat,lng,{column}\n1,2,{value}").skipped_counts == {expected_cause: 1}
 
 
-def test_unrecognised_columns_are_reported(parse_csv):
+def test_unrecognized_columns_are_reported(parse_csv):
     assert parse_csv("lat,lng,Showers\n1,2,yes").ignored_columns == ["Showers"]
 
 

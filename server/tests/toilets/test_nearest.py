@@ -4,17 +4,17 @@ import pytest
 from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 
-from lovage.toilets.geometry import EARTH_RADIUS_METRES, Position, round_position
+from lovage.toilets.geometry import EARTH_RADIUS_METERS, Position, round_position
 from lovage.toilets.nearest import find_nearest_toilets
 from lovage.toilets.readers.results import ToiletRecord
 
-METRES_PER_DEGREE = math.radians(EARTH_RADIUS_METRES)
+METERS_PER_DEGREE = math.radians(EARTH_RADIUS_METERS)
 ORIGIN = {"lat": 51.5, "lng": 0}
 
 
-def build_toilet(metres_north, **fields):
-    lat = ORIGIN["lat"] + metres_north / METRES_PER_DEGREE
-    return ToiletRecord(f"test/{metres_north}", lat, ORIGIN["lng"], **fields)
+def build_toilet(meters_north, **fields):
+    lat = ORIGIN["lat"] + meters_north / METERS_PER_DEGREE
+    return ToiletRecord(f"test/{meters_north}", lat, ORIGIN["lng"], **fields)
 
 
 def get_toilets(user, **query):
@@ -60,12 +60,12 @@ def test_unnamed_toilet_has_default_name(user, store_toilets, is_customers_only,
 
 
 def test_default_limit_returns_nearest_20_in_order(user, store_toilets):
-    store_toilets([build_toilet(metres) for metres in range(300, 0, -10)])
+    store_toilets([build_toilet(meters) for meters in range(300, 0, -10)])
 
     assert get_distances(user) == list(range(10, 201, 10))
 
 
-def test_default_radius_is_2000_metres(user, store_toilets):
+def test_default_radius_is_2000_meters(user, store_toilets):
     store_toilets([build_toilet(1999), build_toilet(2001)])
 
     assert get_distances(user) == [1999]
@@ -84,9 +84,9 @@ def test_tiny_coordinate_does_not_underflow(user, store_toilets):
     assert get_distances(user, lng=1e-200) == [0]
 
 
-@pytest.mark.parametrize(("metres", "expected"), [(100, True), (24_900, True), (25_100, False)])
-def test_coverage_extends_25_km_from_a_toilet(user, store_toilets, metres, expected):
-    store_toilets([build_toilet(metres)])
+@pytest.mark.parametrize(("meters", "expected"), [(100, True), (24_900, True), (25_100, False)])
+def test_coverage_extends_25_km_from_a_toilet(user, store_toilets, meters, expected):
+    store_toilets([build_toilet(meters)])
 
     assert get_toilets(user).json["isInCoverage"] is expected
 
@@ -116,7 +116,7 @@ def compute_unit_vector(position):
 def compute_distance(first, second):
     """Uses the chord, so that it shares no formula with the query."""
     chord = math.dist(compute_unit_vector(first), compute_unit_vector(second))
-    return 2 * EARTH_RADIUS_METRES * math.asin(chord / 2)
+    return 2 * EARTH_RADIUS_METERS * math.asin(chord / 2)
 
 
 @pytest.mark.parametrize(

@@ -5,7 +5,7 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 
-import { analysePatterns, type PatternAnalysis } from '@/api';
+import { analyzePatterns, type PatternAnalysis } from '@/api';
 import { readValue, writeValue } from '@/database/keyValues';
 import { playSaveHaptic, showToast } from '@/design-system';
 import { useUserData } from '@/sync';
@@ -30,7 +30,7 @@ export function useRefreshPatterns(): UseMutationResult<void, Error, void> {
   return useMutation({
     mutationFn: async () => {
       await sync.syncNow();
-      const { data: analysis } = await analysePatterns();
+      const { data: analysis } = await analyzePatterns();
       await writeValue(database, ANALYSIS_KEY, analysis);
       queryClient.setQueryData([ANALYSIS_KEY], analysis);
       // Pulls each trigger's new `patternEvidence`, and retries by itself if that fails.

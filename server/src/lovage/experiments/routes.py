@@ -12,7 +12,7 @@ experiments_blueprint = APIBlueprint("experiments", __name__)
 @require_subscription
 @experiments_blueprint.input(ExperimentSummaryInput, arg_name="body")
 @experiments_blueprint.output(ExperimentSummary)
-def summarise_experiment(body: ExperimentSummaryInput) -> ExperimentSummary:
+def summarize_experiment(body: ExperimentSummaryInput) -> ExperimentSummary:
     """Recompute and store an experiment's state, verdict and summary from that week's logs."""
     experiment = refresh_result(get_current_user().id, body.experiment_id)
     return ExperimentSummary.model_validate(experiment)

@@ -15,7 +15,7 @@ from lovage.patterns.timeline import build_timeline
 from lovage.patterns.tolerated_foods import list_tolerated_foods
 
 
-def analyse_diary(diary: Diary, playbook: Playbook) -> PatternAnalysis:
+def analyze_diary(diary: Diary, playbook: Playbook) -> PatternAnalysis:
     coverage = compute_coverage(diary)
     if missing_data := list_missing_data(coverage):
         return PatternAnalysis(

@@ -26,7 +26,7 @@ def estimate_doses(timeline: Timeline, exposures: FloatArray) -> FloatArray:
     """Convert `exposures` from [candidate, meal] to [candidate, bin], adding unlogged meals.
 
     People eat on the days that they skip, too. Assuming their usual diet there keeps a flare on
-    the next morning from being blamed on that morning's breakfast.
+    the next morning from being attributed to that morning's breakfast.
     """
     doses = np.zeros((len(timeline.is_logged), len(exposures)), dtype=np.float32)
     np.add.at(doses, timeline.meal_bins, exposures.T)

@@ -53,24 +53,24 @@ def compute_overlaps(doses: FloatArray) -> FloatArray:
 def find_narrowest_index(candidates: list[Candidate], overlaps: FloatArray, index: int) -> int:
     """Prefer garlic to fructans when garlic is the diary's only source of fructans."""
     broad_keys = {key for candidate in candidates for key in candidate.broader_keys}
-    narrower_indices = [
+    narrower_indexes = [
         other_index
         for other_index, other in enumerate(candidates)
         if overlaps[index, other_index] >= INSEPARABLE_OVERLAP
         and candidates[index].key in other.broader_keys
         and other.key not in broad_keys
     ]
-    return max(narrower_indices, key=lambda other: candidates[other].prior, default=index)
+    return max(narrower_indexes, key=lambda other: candidates[other].prior, default=index)
 
 
-def list_alternative_indices(posterior: Posterior, overlaps: FloatArray, index: int) -> list[int]:
+def list_alternative_indexes(posterior: Posterior, overlaps: FloatArray, index: int) -> list[int]:
     probabilities = (posterior.is_trigger & ~posterior.is_trigger[:, [index]]).mean(axis=0)
     is_alternative = (overlaps[index] >= INSEPARABLE_OVERLAP) | (
         (overlaps[index] >= MIN_ALTERNATIVE_OVERLAP)
         & (probabilities >= MIN_ALTERNATIVE_PROBABILITY)
     )
-    indices = [int(other) for other in np.flatnonzero(is_alternative) if other != index]
-    return sorted(indices, key=lambda other: -probabilities[other])[:MAX_ALTERNATIVE_COUNT]
+    indexes = [int(other) for other in np.flatnonzero(is_alternative) if other != index]
+    return sorted(indexes, key=lambda other: -probabilities[other])[:MAX_ALTERNATIVE_COUNT]
 
 
 def build_pools(candidates: list[Candidate], overlaps: FloatArray) -> BoolArray:
@@ -102,7 +102,7 @@ def find_links(exposures: Exposures, posterior: Posterior, timeline: Timeline) -
         is_exposed = exposures.is_exposed[index]
         delay_hours = float(np.median(posterior.delay_hours[is_trigger & pools[best_index]]))
         meal_bins = timeline.meal_bins[~exposures.is_unexposed[index]]
-        alternative_indices = list_alternative_indices(posterior, overlaps, index)
+        alternative_indexes = list_alternative_indexes(posterior, overlaps, index)
         link = Link(
             candidate=candidates[index],
             probability=float(pooled_probabilities[best_index]),
@@ -110,7 +110,7 @@ def find_links(exposures: Exposures, posterior: Posterior, timeline: Timeline) -
             is_exposed=is_exposed,
             is_unexposed=exposures.is_unexposed[index],
             is_routine=is_daily_routine(timeline, is_exposed),
-            alternatives=[candidates[other] for other in alternative_indices],
+            alternatives=[candidates[other] for other in alternative_indexes],
         )
         link_by_index.setdefault(index, link)
         is_trigger[:, pools[best_index]] = False

@@ -14,8 +14,8 @@ from lovage.patterns.stress import compute_daily_stress
 from lovage.patterns.timeline import Timeline
 
 MAX_TRIGGER_COUNT = 6
-# Some people react to eating as such. A candidate that every meal contains takes the blame for
-# those flares, which would otherwise go to a staple food. It is never reported.
+# Some people react to eating as such. Those flares are attributed to a candidate that every meal
+# contains, instead of to a staple food. That candidate is never reported.
 ANY_MEAL_PRIOR = 0.05
 ANY_MEAL_DOSE = 0.5
 
@@ -55,7 +55,7 @@ def fit_posterior(diary: Diary, timeline: Timeline, exposures: Exposures) -> Pos
 
     delay_hours = np.zeros((len(samples), len(doses)))
     for sample_index, sample in enumerate(samples):
-        for hypothesis in filter(None, (food_hypotheses[index] for index in sample.food_indices)):
+        for hypothesis in filter(None, (food_hypotheses[index] for index in sample.food_indexes)):
             delay_hours[sample_index, hypothesis.candidate_index] = hypothesis.median_delay_hours
     candidate_delay_hours = delay_hours[:, : len(exposures.candidates)]
     stress_sample_count = sum(

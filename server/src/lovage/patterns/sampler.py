@@ -26,18 +26,18 @@ class HypothesisTable:
     flare_rates: FloatArray  # [flare, hypothesis], the predicted rate when each flare began
     expected_counts: FloatArray  # [hypothesis], the predicted flare count of the whole diary
 
-    def select_hypotheses(self, indices: list[int]) -> "HypothesisTable":
+    def select_hypotheses(self, indexes: list[int]) -> "HypothesisTable":
         return HypothesisTable(
-            priors=self.priors[indices],
-            flare_rates=self.flare_rates.take(indices, axis=1),
-            expected_counts=self.expected_counts[indices],
+            priors=self.priors[indexes],
+            flare_rates=self.flare_rates.take(indexes, axis=1),
+            expected_counts=self.expected_counts[indexes],
         )
 
 
 @dataclass(frozen=True)
 class Sample:
     baseline_index: int
-    food_indices: list[int]
+    food_indexes: list[int]
 
 
 def compute_probabilities(table: HypothesisTable, other_rates: FloatArray) -> FloatArray:
@@ -51,7 +51,7 @@ def compute_probabilities(table: HypothesisTable, other_rates: FloatArray) -> Fl
 
 
 def run_gibbs_sampler(
-    baselines: HypothesisTable, foods: HypothesisTable, initial_indices: list[int], sweep_count: int
+    baselines: HypothesisTable, foods: HypothesisTable, initial_indexes: list[int], sweep_count: int
 ) -> tuple[list[Sample], FloatArray]:
     """Return a sample per sweep, and the highest probability that each food hypothesis reached."""
     rng = np.random.default_rng(RANDOM_SEED)
@@ -60,23 +60,23 @@ def run_gibbs_sampler(
         return int(probabilities[:-1].cumsum().searchsorted(rng.random()))
 
     # The components that hold no trigger all have the same other components.
-    @lru_cache(maxsize=len(initial_indices))
-    def compute_food_probabilities(baseline_index: int, *other_indices: int) -> FloatArray:
-        other_rates = foods.flare_rates[:, other_indices].sum(axis=1)
+    @lru_cache(maxsize=len(initial_indexes))
+    def compute_food_probabilities(baseline_index: int, *other_indexes: int) -> FloatArray:
+        other_rates = foods.flare_rates[:, other_indexes].sum(axis=1)
         return compute_probabilities(foods, other_rates + baselines.flare_rates[:, baseline_index])
 
     samples = []
     max_probabilities = np.zeros(len(foods.priors))
-    food_indices = list(initial_indices)
+    food_indexes = list(initial_indexes)
     for _ in range(sweep_count):
-        food_rates = foods.flare_rates[:, food_indices].sum(axis=1)
+        food_rates = foods.flare_rates[:, food_indexes].sum(axis=1)
         baseline_index = draw_index(compute_probabilities(baselines, food_rates))
-        for component in range(len(food_indices)):
-            other_indices = sorted(food_indices[:component] + food_indices[component + 1 :])
-            probabilities = compute_food_probabilities(baseline_index, *other_indices)
-            food_indices[component] = draw_index(probabilities)
+        for component in range(len(food_indexes)):
+            other_indexes = sorted(food_indexes[:component] + food_indexes[component + 1 :])
+            probabilities = compute_food_probabilities(baseline_index, *other_indexes)
+            food_indexes[component] = draw_index(probabilities)
             max_probabilities = np.maximum(max_probabilities, probabilities)
-        samples.append(Sample(baseline_index, list(food_indices)))
+        samples.append(Sample(baseline_index, list(food_indexes)))
     return samples, max_probabilities
 
 
@@ -88,16 +88,16 @@ def sample_hypotheses(
         baselines, foods, [0] * food_component_count, WARM_UP_COUNT
     )
     # Most hypotheses prove improbable during the warm-up, so sampling continues without them.
-    current_indices = warm_up_samples[-1].food_indices
-    best_indices = np.argsort(-max_probabilities, kind="stable")[:SHORTLIST_SIZE]
-    shortlist: list[int] = np.union1d(best_indices, [0, *current_indices]).tolist()
+    current_indexes = warm_up_samples[-1].food_indexes
+    best_indexes = np.argsort(-max_probabilities, kind="stable")[:SHORTLIST_SIZE]
+    shortlist: list[int] = np.union1d(best_indexes, [0, *current_indexes]).tolist()
     samples, _ = run_gibbs_sampler(
         baselines,
         foods.select_hypotheses(shortlist),
-        [shortlist.index(index) for index in current_indices],
+        [shortlist.index(index) for index in current_indexes],
         SAMPLE_COUNT,
     )
     return [
-        Sample(sample.baseline_index, [shortlist[index] for index in sample.food_indices])
+        Sample(sample.baseline_index, [shortlist[index] for index in sample.food_indexes])
         for sample in samples
     ]

@@ -51,8 +51,8 @@ def build_timeline(diary: Diary, padding: timedelta) -> Timeline:
     # Local time runs on from the latest meal, so it follows travel and clock changes.
     meal_bins = np.array([convert_to_bin(time) for time in local_times])
     meal_offsets = np.array([convert_to_local_bin(time) for time in local_times]) - meal_bins
-    latest_meal_indices = np.maximum(np.searchsorted(meal_bins, bins, side="right") - 1, 0)
-    local_bins = bins + meal_offsets[latest_meal_indices]
+    latest_meal_indexes = np.maximum(np.searchsorted(meal_bins, bins, side="right") - 1, 0)
+    local_bins = bins + meal_offsets[latest_meal_indexes]
 
     return Timeline(
         meal_bins=meal_bins,

@@ -7,7 +7,7 @@ from lovage.records.models import Record, index_by_user
 
 
 class Profile(Record):
-    """The fields of a user that the phones edit offline. Its id is the user's."""
+    """The fields of a user that the phones edit offline. A user has at most one."""
 
     __tablename__ = "profiles"
     __table_args__ = (index_by_user("revision"), UniqueConstraint("user_id"))

@@ -9,7 +9,7 @@ from lovage.snap_check import menu_text
 from lovage.snap_check.menu_text import SEPARATORS
 from lovage.snap_check.ocr import Word
 from lovage.snap_check.text_lines import Line
-from lovage.snap_check.text_style import TextStyle, compare_emphasis, join_words, measure_style
+from lovage.snap_check.text_style import TextStyle, compare_emphasis, join_word_texts, measure_style
 
 NEIGHBOR_COUNT = 7
 MIN_TITLE_SCORE = 0.4
@@ -20,7 +20,7 @@ MAX_INLINE_NAME_WORD_COUNT = 6
 
 def is_description_boundary(head: Sequence[Word], tail: Sequence[Word]) -> bool:
     """Return whether a price, punctuation or the end of capitals ends the name `head`."""
-    head_text, tail_text = join_words(head), join_words(tail)
+    head_text, tail_text = join_word_texts(head), join_word_texts(tail)
     if menu_text.count_letters(head_text) < 3:
         return False
     if menu_text.is_price(tail[0].text) and not menu_text.is_unfinished(head_text):
@@ -132,11 +132,11 @@ def find_titles(lines: Sequence[Line]) -> dict[Line, list[Word]]:
         words = find_name_words(line)
         nearest_body_lines = find_nearest_lines(line, body_lines)
         score = (
-            score_wording(join_words(words), is_lower_case_menu)
+            score_wording(join_word_texts(words), is_lower_case_menu)
             + score_position(line)
             + score_emphasis(measure_style(words), nearest_body_lines)
             + score_price(line, nearest_body_lines)
-            + is_catalog_dish(join_words(words))
+            + is_catalog_dish(join_word_texts(words))
         )
         if score > MIN_TITLE_SCORE and not menu_text.has_description_start(line.text):
             titles[line] = words
@@ -163,7 +163,7 @@ def find_headings(titles: dict[Line, list[Word]]) -> set[Line]:
     headings = {
         line
         for line, words in titles.items()
-        if menu_text.is_heading(join_words(words))
+        if menu_text.is_heading(join_word_texts(words))
         # A dish can be worded like a heading: "Vegan breakfast".
         and not (line.has_price and has_description(line, titles))
     }

@@ -11,7 +11,7 @@ from lovage.snap_check.menu_text import SEPARATORS
 from lovage.snap_check.ocr import LEGIBLE_CONFIDENCE, Word
 from lovage.snap_check.paragraphs import Paragraph, group_paragraphs
 from lovage.snap_check.text_lines import build_lines
-from lovage.snap_check.text_style import join_words
+from lovage.snap_check.text_style import join_word_texts
 
 MIN_PRICED_NAME_CONFIDENCE = 60
 
@@ -23,7 +23,7 @@ class Dish:
 
 
 def is_dish(paragraph: Paragraph, is_described_menu: bool) -> bool:
-    name = join_words(paragraph.name_words)
+    name = join_word_texts(paragraph.name_words)
     if menu_text.is_section_note(name) or menu_text.has_description_start(name):
         return False
     has_food = bool(find_mentions(paragraph.text))
@@ -60,8 +60,8 @@ def sort_by_column(paragraphs: Sequence[Paragraph]) -> list[Paragraph]:
 
 
 def build_dish(paragraph: Paragraph) -> Dish:
-    name = menu_text.format_name(join_words(paragraph.name_words))
-    description = join_words(paragraph.description_words).lstrip(" ".join(SEPARATORS))
+    name = menu_text.format_name(join_word_texts(paragraph.name_words))
+    description = join_word_texts(paragraph.description_words).lstrip(" ".join(SEPARATORS))
     description = "\n".join(filter(None, [description, paragraph.section_note]))
     return Dish(name[:MAX_NAME_LENGTH], description[:MAX_NOTE_LENGTH])
 

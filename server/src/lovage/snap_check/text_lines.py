@@ -6,7 +6,7 @@ from statistics import median
 
 from lovage.snap_check.menu_text import DIETARY_LABEL_PATTERN, SEPARATORS, count_letters, is_price
 from lovage.snap_check.ocr import Word
-from lovage.snap_check.text_style import TextStyle, join_words, measure_style
+from lovage.snap_check.text_style import TextStyle, join_word_texts, measure_style
 from lovage.snap_check.word_groups import get_center_y, group_words
 
 MAX_LINE_PITCH_EMS = 3.2
@@ -42,7 +42,7 @@ def build_line(group: Sequence[Word]) -> Line | None:
         return None
     return Line(
         words=words,
-        text=join_words(words),
+        text=join_word_texts(words),
         style=measure_style(words),
         left=words[0].left,
         right=words[-1].right,

@@ -17,7 +17,7 @@ class TextStyle:
     is_upper_case: bool
 
 
-def join_words(words: Sequence[Word]) -> str:
+def join_word_texts(words: Sequence[Word]) -> str:
     return " ".join(word.text for word in words)
 
 
@@ -34,7 +34,7 @@ def measure_style(words: Sequence[Word]) -> TextStyle:
     return TextStyle(
         font_size=median(estimate_font_size(word) for word in sample),
         stroke_width=max(0.1, median(word.stroke_width for word in sample)),
-        is_upper_case=is_upper_case(join_words(sample)),
+        is_upper_case=is_upper_case(join_word_texts(sample)),
     )
 
 

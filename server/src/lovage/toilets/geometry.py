@@ -5,7 +5,7 @@ from typing import Any, NamedTuple
 
 from sqlalchemy import ColumnElement, Double, SQLColumnExpression, func, or_
 
-EARTH_RADIUS_METRES = 6_371_008.8
+EARTH_RADIUS_METERS = 6_371_008.8
 
 SqlDegrees = SQLColumnExpression[float]
 
@@ -27,10 +27,10 @@ def round_position(position: Position) -> Position:
     return Position(round(position.lat, 7), round(position.lng, 7))
 
 
-def compute_bounding_boxes(center: Position, radius_metres: float) -> list[BoundingBox]:
+def compute_bounding_boxes(center: Position, radius_meters: float) -> list[BoundingBox]:
     """Return the box that contains the circle, or two where it crosses the 180th meridian."""
     # The extra metre keeps a point on the circle inside the box despite rounding errors.
-    angle = (radius_metres + 1) / EARTH_RADIUS_METRES
+    angle = (radius_meters + 1) / EARTH_RADIUS_METERS
     south, north = center.lat - math.degrees(angle), center.lat + math.degrees(angle)
     if south <= -90 or north >= 90:
         return [BoundingBox(south, -180, north, 180)]
@@ -45,12 +45,12 @@ def compute_bounding_boxes(center: Position, radius_metres: float) -> list[Bound
 
 
 def build_bounding_filter(
-    point: ColumnElement[Any], center: Position, radius_metres: float
+    point: ColumnElement[Any], center: Position, radius_meters: float
 ) -> ColumnElement[bool]:
     """Return an indexable SQL condition that holds for every `point` in the circle."""
     boxes = [
         func.box(func.point(box.west, box.south), func.point(box.east, box.north))
-        for box in compute_bounding_boxes(center, radius_metres)
+        for box in compute_bounding_boxes(center, radius_meters)
     ]
     return or_(*(point.bool_op("<@")(box) for box in boxes))
 
@@ -62,4 +62,4 @@ def build_distance_expression(
     lat_term = func.power(func.sind((lat - other_lat) * 0.5), 2)
     lng_term = func.power(func.sind((lng - other_lng) * 0.5), 2)
     haversine = lat_term + func.cosd(lat) * func.cosd(other_lat) * lng_term
-    return func.asin(func.sqrt(func.least(haversine, 1)), type_=Double) * (2 * EARTH_RADIUS_METRES)
+    return func.asin(func.sqrt(func.least(haversine, 1)), type_=Double) * (2 * EARTH_RADIUS_METERS)

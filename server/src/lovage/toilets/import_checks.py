@@ -11,12 +11,12 @@ from lovage.toilets.readers.results import ToiletImportError, ToiletRecord
 
 MIN_RETAINED_FRACTION = 0.75
 AXIS_SAMPLE_SIZE = 20
-LOCALITY_RADIUS_METRES = 25_000
+LOCALITY_RADIUS_METERS = 25_000
 
 
 def is_near_locality(position: Position) -> bool:
     point = func.point(Place.lng, Place.lat)
-    is_near = build_bounding_filter(point, position, LOCALITY_RADIUS_METRES)
+    is_near = build_bounding_filter(point, position, LOCALITY_RADIUS_METERS)
     return bool(db.session.scalar(select(func.count()).where(Place.toilet_id.is_(None), is_near)))
 
 

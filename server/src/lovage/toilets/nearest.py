@@ -12,7 +12,7 @@ from lovage.toilets.geometry import (
 )
 from lovage.toilets.models import Toilet
 
-COVERAGE_RADIUS_METRES = 25_000
+COVERAGE_RADIUS_METERS = 25_000
 
 # The expression of ix_toilets_point.
 TOILET_POINT = func.point(Toilet.lng, Toilet.lat)
@@ -20,13 +20,13 @@ TOILET_POINT = func.point(Toilet.lng, Toilet.lat)
 
 class ToiletDistance(NamedTuple):
     toilet: Toilet
-    distance_metres: float
+    distance_meters: float
 
 
 def find_nearest_toilets(
-    origin: Position, radius_metres: float, limit: int
+    origin: Position, radius_meters: float, limit: int
 ) -> list[ToiletDistance]:
-    """Return the `limit` toilets nearest to `origin` within `radius_metres`, nearest first.
+    """Return the `limit` toilets nearest to `origin` within `radius_meters`, nearest first.
 
     The index orders points by planar distance in degrees, which is not their order on a sphere.
     However, the farthest of its first `limit` points is an upper bound on the distance of every
@@ -35,11 +35,11 @@ def find_nearest_toilets(
     distance = build_distance_expression(Toilet.lat, Toilet.lng, origin.lat, origin.lng)
     planar_distance = TOILET_POINT.op("<->")(func.point(origin.lng, origin.lat))
     sample = db.session.scalars(select(distance).order_by(planar_distance).limit(limit)).all()
-    upper_bound = min(radius_metres, max(sample)) if len(sample) == limit else radius_metres
+    upper_bound = min(radius_meters, max(sample)) if len(sample) == limit else radius_meters
 
     rows = db.session.execute(
         select(Toilet, distance.label("distance"))
-        .where(build_bounding_filter(TOILET_POINT, origin, upper_bound), distance <= radius_metres)
+        .where(build_bounding_filter(TOILET_POINT, origin, upper_bound), distance <= radius_meters)
         .order_by("distance", Toilet.id)
         .limit(limit)
     )
@@ -47,4 +47,4 @@ def find_nearest_toilets(
 
 
 def is_in_coverage(position: Position) -> bool:
-    return bool(find_nearest_toilets(position, COVERAGE_RADIUS_METRES, limit=1))
+    return bool(find_nearest_toilets(position, COVERAGE_RADIUS_METERS, limit=1))

@@ -13,7 +13,7 @@ from lovage.toilets.normalization import normalize_text
 
 # The index orders by planar distance, so its first few localities are sorted again on the sphere.
 LOCALITY_CANDIDATE_COUNT = 5
-MAX_LOCALITY_DISTANCE_METRES = 50_000
+MAX_LOCALITY_DISTANCE_METERS = 50_000
 
 COLUMN_NAMES = (
     *("name", "lat", "lng", "region", "country", "locality", "toilet_id", "population"),
@@ -58,7 +58,7 @@ def index_named_toilets() -> None:
     distance = build_distance_expression(candidates.c.lat, candidates.c.lng, Toilet.lat, Toilet.lng)
     nearest = (
         select(candidates.c.name.label("locality"), candidates.c.region, candidates.c.country)
-        .where(distance <= MAX_LOCALITY_DISTANCE_METRES)
+        .where(distance <= MAX_LOCALITY_DISTANCE_METERS)
         .order_by(distance)
         .limit(1)
         .correlate(Toilet)

@@ -22,13 +22,13 @@ toilets_blueprint.cli.add_command(remove_dataset)
 toilets_blueprint.cli.add_command(seed_toilets)
 
 
-def serialize_toilet(toilet: Toilet, distance_metres: float) -> NearbyToilet:
+def serialize_toilet(toilet: Toilet, distance_meters: float) -> NearbyToilet:
     return NearbyToilet(
         id=toilet.id,
         name=toilet.name or ("Toilet" if toilet.is_customers_only else "Public toilet"),
         lat=toilet.lat,
         lng=toilet.lng,
-        distance=round(distance_metres),
+        distance=round(distance_meters),
         hours=toilet.hours,
         has_fee=toilet.has_fee,
         fee_amount=toilet.fee_amount,

@@ -4,7 +4,7 @@ from pydantic import Field
 
 from lovage.schemas import ApiModel, Name
 
-MAX_RADIUS_METRES = 2000
+MAX_RADIUS_METERS = 2000
 
 Accessibility = Literal["full", "limited", "none"]
 Latitude = Annotated[float, Field(ge=-90, le=90)]
@@ -19,7 +19,7 @@ class SourceCredit(ApiModel):
 class ToiletQuery(ApiModel):
     lat: Latitude
     lng: Longitude
-    radius: int = Field(default=MAX_RADIUS_METRES, ge=1, le=MAX_RADIUS_METRES)
+    radius: int = Field(default=MAX_RADIUS_METERS, ge=1, le=MAX_RADIUS_METERS)
     limit: int = Field(default=20, ge=1, le=100)
 
 

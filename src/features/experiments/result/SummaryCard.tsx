@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 
-import { NetworkError, summariseExperiment } from '@/api';
+import { NetworkError, summarizeExperiment } from '@/api';
 import { Button, Callout, Card, Column, Skeleton, spacing, Text } from '@/design-system';
 import { useUserData } from '@/sync';
 
@@ -14,7 +14,7 @@ function useSummaryQuery({ id, state, verdict, checkIns }: ExperimentDetails) {
     queryKey: ['experiment-summary', id, state, checkIns],
     queryFn: async () => {
       await sync.syncNow();
-      const { data } = await summariseExperiment({ body: { experimentId: id } });
+      const { data } = await summarizeExperiment({ body: { experimentId: id } });
       sync.requestSync();
       // With an unsent check-in or another clock, the text would contradict the phone's verdict.
       return data.state === state && data.verdict === verdict ? data.summary : null;

@@ -52,7 +52,7 @@ class Fee(NamedTuple):
     amount: str | None = None
 
 
-def clean_text(value: str, max_length: int) -> str | None:
+def parse_text(value: str, max_length: int) -> str | None:
     """Collapse white space and control characters, and truncate to `max_length`."""
     text = re.sub(r"[\s\x00-\x1f\ud800-\udfff]+", " ", value).strip()
     if text.lower() in NULL_VALUES:
@@ -64,7 +64,7 @@ def parse_name(value: str) -> str | None:
     """Return None for a name such as "WC", which identifies nothing in a search."""
     if GENERIC_NAME_PATTERN.fullmatch(normalize_text(value)):
         return None
-    return clean_text(value, MAX_NAME_LENGTH)
+    return parse_text(value, MAX_NAME_LENGTH)
 
 
 def parse_hours(value: str) -> str | None:
@@ -72,7 +72,7 @@ def parse_hours(value: str) -> str | None:
     if value.lstrip().startswith(("[", "{")):
         return None
     lines = re.sub(r"(?i)^\s*open:", "", value).splitlines()
-    return clean_text("; ".join(line.strip() for line in lines if line.strip()), MAX_HOURS_LENGTH)
+    return parse_text("; ".join(line.strip() for line in lines if line.strip()), MAX_HOURS_LENGTH)
 
 
 def parse_boolean(value: str) -> bool | None:
@@ -105,7 +105,7 @@ def parse_fee(value: str) -> Fee:
     if re.search(r"[0-9]", text):
         has_fee = bool(re.search(r"[1-9]", text)) and parse_boolean(value) is not False
         has_unit = bool(re.search(r"[^0-9\s.,]", value))
-        return Fee(has_fee, clean_text(value, MAX_FEE_LENGTH) if has_fee and has_unit else None)
+        return Fee(has_fee, parse_text(value, MAX_FEE_LENGTH) if has_fee and has_unit else None)
     return Fee(True if PAID_PATTERN.match(text) else parse_boolean(value))
 
 
