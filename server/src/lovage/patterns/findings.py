@@ -34,11 +34,10 @@ def build_finding(link: Link, diary: Diary, playbook: Playbook) -> PatternFindin
     if exposed.flare_count < MIN_FLARE_COUNT or not has_higher_flare_share(exposed, unexposed):
         return None
 
-    is_avoided = playbook.get_status(link.candidate.key) in ("suspected", "confirmed")
     return PatternFinding(
         **dict(playbook.build_subject(link.candidate)),
         confidence=classify_confidence(link.probability),
-        proposed_status=None if is_avoided else "suspected",
+        proposed_status=None if playbook.is_avoided(link.candidate.key) else "suspected",
         exposed=exposed,
         unexposed=unexposed,
         delay=link.delay,

@@ -1,20 +1,17 @@
-"""The user's triggers, as pattern analysis reads and annotates them."""
+"""The user's triggers, as pattern analysis reads them."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import cached_property
 from uuid import UUID
 
-from sqlalchemy import select
-
 from lovage.clock import get_current_time
-from lovage.database import db
 from lovage.experiments.queries import list_tested_trigger_ids
 from lovage.patterns.candidates import Candidate, resolve_key
-from lovage.patterns.schemas import PatternFinding, PatternSubject
-from lovage.records.revisions import commit_changes, increment_revision, mark_changed
+from lovage.patterns.schemas import PatternSubject
 from lovage.triggers.models import Trigger
-from lovage.triggers.schemas import TriggerStatus
+from lovage.triggers.queries import list_triggers
+from lovage.triggers.schemas import AVOIDED_STATUSES, TriggerStatus
 
 
 @dataclass(frozen=True)
@@ -30,6 +27,9 @@ class Playbook:
     def get_status(self, key: str) -> TriggerStatus:
         trigger = self.trigger_by_key.get(key)
         return trigger.status if trigger else "untested"
+
+    def is_avoided(self, key: str) -> bool:
+        return self.get_status(key) in AVOIDED_STATUSES
 
     def needs_experiment(self, key: str) -> bool:
         trigger = self.trigger_by_key.get(key)
@@ -49,34 +49,5 @@ class Playbook:
         )
 
 
-def list_triggers(user_id: UUID) -> Sequence[Trigger]:
-    query = select(Trigger).filter_by(user_id=user_id).order_by(Trigger.name, Trigger.id)
-    return db.session.scalars(query.execution_options(populate_existing=True)).all()
-
-
 def load_playbook(user_id: UUID) -> Playbook:
     return Playbook(list_triggers(user_id), list_tested_trigger_ids(user_id, get_current_time()))
-
-
-def store_pattern_evidence(user_id: UUID, findings: Sequence[PatternFinding]) -> None:
-    """Give each trigger its finding's evidence, or None when it has no finding."""
-    evidence_by_key = {resolve_key(finding.name): finding.evidence for finding in findings}
-
-    def get_evidence(trigger: Trigger) -> str | None:
-        return evidence_by_key.get(resolve_key(trigger.name))
-
-    def list_outdated_triggers() -> list[Trigger]:
-        return [
-            trigger
-            for trigger in list_triggers(user_id)
-            if trigger.pattern_evidence != get_evidence(trigger)
-        ]
-
-    if not list_outdated_triggers():
-        return
-    # Read again under the write lock, so that no trigger is deleted before its update.
-    increment_revision(user_id)
-    for trigger in list_outdated_triggers():
-        trigger.pattern_evidence = get_evidence(trigger)
-        mark_changed(trigger)
-    commit_changes()

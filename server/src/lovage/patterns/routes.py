@@ -5,7 +5,8 @@ from lovage.clock import get_current_time
 from lovage.entitlements.access import require_subscription
 from lovage.patterns.analysis import analyze_diary
 from lovage.patterns.diary import load_diary
-from lovage.patterns.playbook import load_playbook, store_pattern_evidence
+from lovage.patterns.evidence import store_pattern_evidence
+from lovage.patterns.playbook import load_playbook
 from lovage.patterns.schemas import PatternAnalysis
 from lovage.rate_limits import get_user_key, limiter
 

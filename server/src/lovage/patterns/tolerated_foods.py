@@ -21,7 +21,7 @@ def is_suspected(candidate: Candidate, links: Sequence[Link], playbook: Playbook
     """Return whether the model or the user suspects `candidate`, or something that includes it."""
     linked_keys = {other.key for link in links for other in (link.candidate, *link.alternatives)}
     return any(
-        key in linked_keys or playbook.get_status(key) in ("suspected", "confirmed")
+        key in linked_keys or playbook.is_avoided(key)
         for key in (candidate.key, *candidate.broader_keys)
     )
 

@@ -4,6 +4,7 @@ from lovage.records.schemas import RecordInput, RecordOutput
 from lovage.schemas import FodmapGroup, Name, Note
 
 TriggerStatus = Literal["untested", "suspected", "confirmed", "tolerated"]
+AVOIDED_STATUSES = ("suspected", "confirmed")
 
 
 class TriggerInput(RecordInput):
