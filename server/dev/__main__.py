@@ -6,7 +6,8 @@ import os
 from werkzeug.serving import make_server
 
 from dev.app import create_app
-from dev.demo_accounts import migrate_dev_database, seed_demo_accounts
+from dev.demo_accounts import seed_demo_accounts
+from dev.migration import migrate_dev_database
 from dev.postgres import create_database_if_missing, get_database_url
 from lovage.toilets.bundled_data import seed_bundled_data
 

@@ -1,11 +1,10 @@
-"""Prepares the dev database and creates the accounts of dev/demo-accounts.json."""
+"""Creates the accounts of dev/demo-accounts.json."""
 
 import json
 from pathlib import Path
 from typing import get_args
 
-import flask_migrate
-from sqlalchemy import inspect, select, text
+from sqlalchemy import select
 
 from dev.demo_history import DemoHistory, put_demo_record
 from lovage.accounts.hashing import hash_secret
@@ -17,22 +16,6 @@ from lovage.schemas import FodmapGroup
 from lovage.triggers.collections import TRIGGERS
 
 ACCOUNTS_PATH = Path(__file__).parents[2] / "dev" / "demo-accounts.json"
-# An empty schema that marks a database as one that the dev server initialised.
-MARKER_SCHEMA = "lovage_dev"
-
-
-def migrate_dev_database() -> None:
-    """Migrate the database, or exit if it has tables that the dev server did not create."""
-    inspector = inspect(db.engine)
-    if not inspector.has_schema(MARKER_SCHEMA):
-        if inspector.get_table_names():
-            raise SystemExit(
-                f"DATABASE_URL={db.engine.url} names a database that the dev server did not "
-                "initialise; name a new or empty one"
-            )
-        db.session.execute(text(f"CREATE SCHEMA {MARKER_SCHEMA}"))
-        db.session.commit()
-    flask_migrate.upgrade()
 
 
 def create_demo_account(email: str, password: str, is_subscriber: bool) -> None:

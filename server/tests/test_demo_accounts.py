@@ -2,7 +2,8 @@ import json
 
 import pytest
 
-from dev.demo_accounts import ACCOUNTS_PATH, migrate_dev_database, seed_demo_accounts
+from dev.demo_accounts import ACCOUNTS_PATH, seed_demo_accounts
+from dev.migration import migrate_dev_database
 from tests.api_user import ApiUser
 
 
