@@ -1,16 +1,6 @@
-"""The Noto icon names that content files can use as artwork."""
+"""The artwork that the app bundles, which `npm run generate:artwork` renders."""
 
-import json
-from functools import cache
 from pathlib import Path
 
-import pytest
-
-NOTO_ICONS_PATH = Path(__file__).parents[2] / "node_modules/@iconify-json/noto/icons.json"
-
-
-@cache
-def load_noto_icon_names():
-    if not NOTO_ICONS_PATH.exists():
-        pytest.skip("@iconify-json/noto is not installed; run npm ci")
-    return set(json.loads(NOTO_ICONS_PATH.read_bytes())["icons"])
+ARTWORK_DIRECTORY = Path(__file__).parents[2] / "assets" / "artwork"
+BUNDLED_ARTWORK_NAMES = {path.stem for path in ARTWORK_DIRECTORY.glob("*.png")}

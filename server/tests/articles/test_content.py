@@ -5,7 +5,7 @@ import pytest
 
 from lovage.articles.library import count_words, load_articles
 from lovage.articles.schemas import ArticleTopic
-from tests.artwork import load_noto_icon_names
+from tests.artwork import BUNDLED_ARTWORK_NAMES
 
 ARTICLES = load_articles()
 UNSUPPORTED_MARKDOWN_PATTERN = re.compile(r"^# |\||\]\(|<|`", re.MULTILINE)
@@ -62,5 +62,5 @@ def test_summary_has_at_most_100_characters(article):
 
 
 @parametrize_articles
-def test_artwork_is_a_noto_icon(article):
-    assert article.artwork in load_noto_icon_names()
+def test_artwork_is_bundled_in_the_app(article):
+    assert article.artwork in BUNDLED_ARTWORK_NAMES

@@ -4,7 +4,7 @@ import pytest
 
 from lovage.meditations.library import AUDIO_DIRECTORY, get_audio_path, load_sessions
 from scripts.render_meditations.mixing import compute_script_digest
-from tests.artwork import load_noto_icon_names
+from tests.artwork import BUNDLED_ARTWORK_NAMES
 
 SESSIONS = load_sessions()
 
@@ -38,8 +38,8 @@ def test_session_lasts_3_to_12_minutes(session):
 
 
 @parametrize_sessions
-def test_artwork_is_a_noto_icon(session):
-    assert session.artwork in load_noto_icon_names()
+def test_artwork_is_bundled_in_the_app(session):
+    assert session.artwork in BUNDLED_ARTWORK_NAMES
 
 
 @parametrize_sessions
