@@ -1,8 +1,10 @@
 import flask_migrate
 import pytest
+from argon2 import PasswordHasher, profiles
 from hypothesis import settings as hypothesis_settings
 
 from dev import postgres
+from lovage.accounts import hashing
 from lovage.app import create_app
 from lovage.database import db
 from lovage.entitlements.access import grant_entitlement
@@ -56,8 +58,9 @@ def migrated_app(settings):
 
 
 @pytest.fixture
-def app(migrated_app):
-    """The app, with every table emptied after the test."""
+def app(migrated_app, monkeypatch):
+    """The app, with the cheapest password hash, and every table emptied after the test."""
+    monkeypatch.setattr(hashing, "hasher", PasswordHasher.from_parameters(profiles.CHEAPEST))
     migrated_app.extensions["celery"].set_current()
     yield migrated_app
     with migrated_app.app_context():
