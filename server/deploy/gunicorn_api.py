@@ -11,3 +11,5 @@ threads = 10
 # Longer than the proxy's idle timeout, so that the proxy never reuses a closing connection.
 keepalive = 75
 control_socket_disable = True
+# Requests already run in parallel, and idle BLAS threads busy-wait on their cores.
+raw_env = ["OPENBLAS_NUM_THREADS=1"]

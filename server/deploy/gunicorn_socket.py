@@ -16,3 +16,4 @@ keepalive = 75
 # A socket never finishes by itself, and the phones reconnect.
 graceful_timeout = 2
 control_socket_disable = True
+raw_env = ["OPENBLAS_NUM_THREADS=1"]
