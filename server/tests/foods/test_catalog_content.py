@@ -7,6 +7,7 @@ from lovage.foods.catalog import load_catalog
 from lovage.foods.content_files import DISHES_DIRECTORY, FOODS_DIRECTORY, read_category_files
 from lovage.foods.mentions import find_mentions
 from lovage.foods.schemas import TriggerTag
+from lovage.foods.trigger_matching import KEYS_BY_FAMILY_STEM
 from lovage.foods.words import normalize_phrase
 from lovage.schemas import FodmapGroup
 
@@ -85,6 +86,12 @@ def test_each_swap_is_low():
 
 def test_low_foods_have_no_small_serving():
     assert [food.name for food in FOODS if food.level == "low" and food.small_serving] == []
+
+
+def test_each_family_key_is_a_food_group_or_tag():
+    keys = set().union(*KEYS_BY_FAMILY_STEM.values())
+
+    assert keys <= {*CATALOG.foods, *CATALOG.groups, *CATALOG.tags}
 
 
 def test_each_replaced_ingredient_exists():

@@ -4,7 +4,7 @@
 export type Negation = 'prefix' | 'suffix';
 
 const PREFIX_WORDS = new Set(['no', 'non', 'not', 'without', 'minus', 'sans', 'hold', 'except']);
-const PREFIX_PAIRS = new Set(['free from', 'free of', 'instead of']);
+const PREFIX_PAIRS = new Set(['free from', 'free of', 'instead of', 'leave out', 'left out']);
 /** Words that may stand between a prefix and the term that it negates. */
 const MODIFIERS = new Set(
   'the any added raw fresh cooked fried grilled chopped red green'.split(' '),
@@ -12,10 +12,10 @@ const MODIFIERS = new Set(
 const CONJUNCTIONS = new Set(['or', 'nor', 'and', '/']);
 /** After "free", these show that it is no suffix: "eggs free range". */
 const NON_SUFFIX_WORDS = new Set(['range', 'from', 'of']);
-/** Two terms of one set share a suffix: "gluten and dairy free", not "eggs and dairy-free toast". */
-const SHARED_SUFFIX_SETS = [
+/** Terms of one set share a negation: "gluten and dairy free", not "eggs and dairy-free toast". */
+const RELATED_TERM_SETS = [
   ['gluten', 'wheat', 'dairy', 'lactose'],
-  ['onion', 'garlic'],
+  ['onion', 'onions', 'garlic'],
 ];
 const LETTER = /\p{L}/u;
 
@@ -38,7 +38,8 @@ export function findNegations(texts: string[], dishIndexes: Set<number>): Map<nu
  * Returns the indexes of the items in the list that begins at `start`.
  *
  * A comma continues the list only if "or" follows: "no onion, garlic or leek". "and" does not
- * continue it with a dish: "no onion and fries".
+ * continue it with a dish, as in "without onion and fries", nor after "no" with an unrelated
+ * food, as in "no sugar and milk".
  */
 function listPrefixTargets(texts: string[], start: number, dishIndexes: Set<number>): number[] {
   const targets: number[] = [];
@@ -48,7 +49,12 @@ function listPrefixTargets(texts: string[], start: number, dishIndexes: Set<numb
   while (separator === ',' || CONJUNCTIONS.has(separator)) {
     while (MODIFIERS.has(getText(texts, index))) index += 1;
     if (!LETTER.test(getText(texts, index))) break;
-    if (separator === 'and' && dishIndexes.has(index)) break;
+    if (separator === 'and') {
+      const previousText = getText(texts, targets.at(-1) ?? start);
+      const isUnrelated =
+        texts[start - 1] === 'no' && !areRelated(previousText, getText(texts, index));
+      if (isUnrelated || dishIndexes.has(index)) break;
+    }
     if (separator === 'or' || separator === 'nor') {
       targets.push(...itemsAfterComma, index);
       itemsAfterComma = [];
@@ -66,11 +72,13 @@ function listPrefixTargets(texts: string[], start: number, dishIndexes: Set<numb
 
 function listSuffixTargets(texts: string[], last: number): number[] {
   if (!LETTER.test(getText(texts, last))) return [];
-  const pair = [getText(texts, last - 2), getText(texts, last)];
-  const isShared =
-    CONJUNCTIONS.has(getText(texts, last - 1)) &&
-    SHARED_SUFFIX_SETS.some((terms) => pair.every((text) => terms.includes(text)));
+  const isJoined = CONJUNCTIONS.has(getText(texts, last - 1));
+  const isShared = isJoined && areRelated(getText(texts, last - 2), getText(texts, last));
   return isShared ? [last - 2, last] : [last];
+}
+
+function areRelated(firstText: string, secondText: string): boolean {
+  return RELATED_TERM_SETS.some((terms) => terms.includes(firstText) && terms.includes(secondText));
 }
 
 function getText(texts: string[], index: number): string {

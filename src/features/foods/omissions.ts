@@ -50,9 +50,9 @@ export function listStatedFoods(terms: Term[]): StatedFood[] {
     const dietKeys = findDietOmissions(terms, term);
     if (term.negation || term.food?.replaces.length) {
       const others = statedFoods.filter((stated) => stated.termIndex !== term.termIndex);
-      const isSuffix = term.negation === 'suffix';
-      const described = isSuffix ? listDescribedFoods(terms, term.termIndex, others) : [];
-      applyChange(term, described.length ? described : listFoodsInScope(term.clauseIndex, others));
+      const isPrefix = term.negation === 'prefix';
+      const described = isPrefix ? [] : listDescribedFoods(terms, term.termIndex, others);
+      applyChange(term, described.length ? described : listFoodsInScope(term, others));
     } else if (dietKeys) {
       for (const stated of listDescribedFoods(terms, term.termIndex, statedFoods)) {
         stated.freeFromKeys.push(...dietKeys);
@@ -85,9 +85,14 @@ function listDescribedFoods(terms: Term[], start: number, candidates: StatedFood
   return candidates.filter((stated) => start < stated.termIndex && stated.termIndex < end);
 }
 
-/** Returns the `candidates` in the clause; if it has none, those before it; failing that, all. */
-function listFoodsInScope(clauseIndex: number, candidates: StatedFood[]): StatedFood[] {
+/** Prefers the `candidates` before the term in its clause, then the clause, then earlier ones. */
+function listFoodsInScope(
+  { termIndex, clauseIndex }: IndexedTerm,
+  candidates: StatedFood[],
+): StatedFood[] {
   const inClause = candidates.filter((stated) => stated.clauseIndex === clauseIndex);
+  const beforeTerm = inClause.filter((stated) => stated.termIndex < termIndex);
+  if (beforeTerm.length > 0) return beforeTerm;
   if (inClause.length > 0) return inClause;
   const beforeClause = candidates.filter((stated) => stated.clauseIndex < clauseIndex);
   return beforeClause.length > 0 ? beforeClause : candidates;

@@ -8,8 +8,14 @@ const EXPANSIONS: Record<string, string> = {
   'w/o': 'without',
   gf: 'gluten free',
   df: 'dairy free',
+  glutenfree: 'gluten free',
+  dairyfree: 'dairy free',
+  eggless: 'egg free',
 };
-const ABBREVIATION = /&|\b(?:w\/o|gf|df)\b/g;
+const ABBREVIATION = /&|\b(?:w\/o|gf|df|glutenfree|dairyfree|eggless)\b/g;
+/** "Not gluten-free" is read as "gluten", and "not decaf" as nothing. */
+const DENIED_CLAIM =
+  /\b(?:not|non|isnt|wasnt|werent)[ -]+(?:the +)?(?:([a-z]+)[ -]free|decaf|vegan|vegetarian)\b/g;
 const TOKEN = /\p{L}+|\d+|[,;.:!?()[\]|\n/]/gu;
 const LETTER_OR_DIGIT = /[\p{L}\d]/u;
 
@@ -20,7 +26,7 @@ export function tokenize(text: string): string[] {
     ABBREVIATION,
     (match) => ` ${EXPANSIONS[match] ?? match} `,
   );
-  return expandedText.match(TOKEN) ?? [];
+  return expandedText.replace(DENIED_CLAIM, '$1').match(TOKEN) ?? [];
 }
 
 /** Returns `text` as a key of the phrase table. */

@@ -7,7 +7,9 @@ from typing import Literal
 Negation = Literal["prefix", "suffix"]
 
 PREFIX_WORDS = frozenset({"no", "non", "not", "without", "minus", "sans", "hold", "except"})
-PREFIX_PAIRS = frozenset({("free", "from"), ("free", "of"), ("instead", "of")})
+PREFIX_PAIRS = frozenset(
+    {("free", "from"), ("free", "of"), ("instead", "of"), ("leave", "out"), ("left", "out")}
+)
 # Words that may stand between a prefix and the term that it negates.
 MODIFIERS = frozenset(
     {"the", "any", "added", "raw", "fresh", "cooked", "fried", "grilled", "chopped", "red", "green"}
@@ -15,8 +17,8 @@ MODIFIERS = frozenset(
 CONJUNCTIONS = frozenset({"or", "nor", "and", "/"})
 # After "free", these show that it is no suffix: "eggs free range".
 NON_SUFFIX_WORDS = frozenset({"range", "from", "of"})
-# Two terms of one set share a suffix: "gluten and dairy free", unlike "eggs and dairy-free toast".
-SHARED_SUFFIX_SETS = ({"gluten", "wheat", "dairy", "lactose"}, {"onion", "garlic"})
+# Terms of one set share a negation: "gluten and dairy free", unlike "eggs and dairy-free toast".
+RELATED_TERM_SETS = ({"gluten", "wheat", "dairy", "lactose"}, {"onion", "onions", "garlic"})
 
 
 def find_negations(texts: Sequence[str], dish_indexes: set[int]) -> dict[int, Negation]:
@@ -36,7 +38,8 @@ def list_prefix_targets(texts: Sequence[str], start: int, dish_indexes: set[int]
     """Return the indexes of the items in the list that begins at `start`.
 
     A comma continues the list only if "or" follows: "no onion, garlic or leek". "and" does not
-    continue it with a dish: "no onion and fries".
+    continue it with a dish, as in "without onion and fries", nor after "no" with an unrelated
+    food, as in "no sugar and milk".
     """
     targets: list[int] = []
     items_after_comma: list[int] = []
@@ -45,8 +48,14 @@ def list_prefix_targets(texts: Sequence[str], start: int, dish_indexes: set[int]
     while separator == "," or separator in CONJUNCTIONS:
         while get_text(texts, index) in MODIFIERS:
             index += 1
-        if not is_word(get_text(texts, index)) or (separator == "and" and index in dish_indexes):
+        if not is_word(get_text(texts, index)):
             break
+        if separator == "and":
+            is_unrelated = texts[start - 1] == "no" and not are_related(
+                texts[targets[-1]], texts[index]
+            )
+            if is_unrelated or index in dish_indexes:
+                break
         if separator in ("or", "nor"):
             targets += [*items_after_comma, index]
             items_after_comma = []
@@ -63,11 +72,13 @@ def list_prefix_targets(texts: Sequence[str], start: int, dish_indexes: set[int]
 def list_suffix_targets(texts: Sequence[str], last: int) -> list[int]:
     if not is_word(get_text(texts, last)):
         return []
-    pair = {get_text(texts, last - 2), texts[last]}
-    is_shared = get_text(texts, last - 1) in CONJUNCTIONS and any(
-        pair <= terms for terms in SHARED_SUFFIX_SETS
-    )
+    is_joined = get_text(texts, last - 1) in CONJUNCTIONS
+    is_shared = is_joined and are_related(get_text(texts, last - 2), texts[last])
     return [last - 2, last] if is_shared else [last]
+
+
+def are_related(first_text: str, second_text: str) -> bool:
+    return any({first_text, second_text} <= terms for terms in RELATED_TERM_SETS)
 
 
 def get_text(texts: Sequence[str], index: int) -> str:

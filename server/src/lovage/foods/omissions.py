@@ -53,9 +53,10 @@ def list_stated_foods(terms: Sequence[Term]) -> list[StatedFood]:
             continue
         if term.negation or (term.food and term.food.replaces):
             others = [stated for stated in stated_foods if stated.term_index != index]
-            is_suffix = term.negation == "suffix"
-            described = list_described_foods(terms, index, others) if is_suffix else []
-            apply_change(term, described or list_foods_in_scope(clause_indexes[index], others))
+            is_prefix = term.negation == "prefix"
+            described = [] if is_prefix else list_described_foods(terms, index, others)
+            targets = described or list_foods_in_scope(index, clause_indexes[index], others)
+            apply_change(term, targets)
         elif diet_keys := find_diet_omissions(terms, index):
             for stated in list_described_foods(terms, index, stated_foods):
                 stated.free_from_keys.update(diet_keys)
@@ -90,10 +91,14 @@ def list_described_foods(
     return [stated for stated in candidates if start < stated.term_index < end]
 
 
-def list_foods_in_scope(clause_index: int, candidates: list[StatedFood]) -> list[StatedFood]:
-    """Return the `candidates` in the clause; if it has none, those before it; failing that, all."""
+def list_foods_in_scope(
+    term_index: int, clause_index: int, candidates: list[StatedFood]
+) -> list[StatedFood]:
+    """Prefer the `candidates` before the term in its clause, then the clause, then earlier ones."""
+    in_clause = [stated for stated in candidates if stated.clause_index == clause_index]
     return (
-        [stated for stated in candidates if stated.clause_index == clause_index]
+        [stated for stated in in_clause if stated.term_index < term_index]
+        or in_clause
         or [stated for stated in candidates if stated.clause_index < clause_index]
         or candidates
     )

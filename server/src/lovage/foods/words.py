@@ -6,8 +6,20 @@ import unicodedata
 CLAUSE_SEPARATORS = frozenset(",;.:!?()[]|\n")
 
 IGNORED_CHARACTERS = re.compile(r"[\u0300-\u036f'’`]")
-EXPANSIONS = {"&": "and", "w/o": "without", "gf": "gluten free", "df": "dairy free"}
-ABBREVIATION = re.compile(r"&|\b(?:w/o|gf|df)\b")
+EXPANSIONS = {
+    "&": "and",
+    "w/o": "without",
+    "gf": "gluten free",
+    "df": "dairy free",
+    "glutenfree": "gluten free",
+    "dairyfree": "dairy free",
+    "eggless": "egg free",
+}
+ABBREVIATION = re.compile(r"&|\b(?:w/o|gf|df|glutenfree|dairyfree|eggless)\b")
+# "Not gluten-free" is read as "gluten", and "not decaf" as nothing.
+DENIED_CLAIM = re.compile(
+    r"\b(?:not|non|isnt|wasnt|werent)[ -]+(?:the +)?(?:([a-z]+)[ -]free|decaf|vegan|vegetarian)\b"
+)
 # Fractions are excluded from letters because \w matches them.
 TOKEN = re.compile(r"[^\W\d_¼-¾⅐-⅞]+|\d+|[,;.:!?()\[\]|\n/]")
 
@@ -16,7 +28,7 @@ def tokenize(text: str) -> list[str]:
     """Split `text` into lower-case words without accents, numbers and punctuation marks."""
     folded_text = IGNORED_CHARACTERS.sub("", unicodedata.normalize("NFD", text.lower()))
     expanded_text = ABBREVIATION.sub(lambda match: f" {EXPANSIONS[match[0]]} ", folded_text)
-    return TOKEN.findall(expanded_text)
+    return TOKEN.findall(DENIED_CLAIM.sub(r"\1", expanded_text))
 
 
 def normalize_phrase(text: str) -> str:

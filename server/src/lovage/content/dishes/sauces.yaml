@@ -145,7 +145,7 @@ entries:
     ingredients: [canned tomato, onion, garlic, olive oil]
     aliases:
       [marinara, marinara sauce, pasta sauce, pizza sauce, red sauce, pomodoro, napoletana,
-       napolitana, sugo, spaghetti sauce]
+       napolitana, sugo, spaghetti sauce, dolmio, prego sauce]
   tonkatsu sauce:
     ingredients: [apple, onion, tomato, soy sauce]
     aliases: [katsu sauce, okonomiyaki sauce]

@@ -7,7 +7,7 @@ entries:
     serving: 1 bottle (330 ml)
     tags: [gluten, fizzy]
     sources: [beer]
-    aliases: [non-alcoholic beer]
+    aliases: [non-alcoholic beer, zero alcohol beer, heineken zero]
     artwork: beer-mug
   alcopop:
     level: moderate
@@ -27,7 +27,9 @@ entries:
     level: low
     serving: 1 bottle (330 ml)
     tags: [gluten, alcohol, fizzy]
-    aliases: [cerveza]
+    aliases:
+      [cerveza, stella artois, stella, bud light, coors, miller lite, carling, carlsberg,
+       modelo, vb, tooheys, asahi, san miguel]
     artwork: beer-mug
   brandy:
     level: low
@@ -211,13 +213,15 @@ entries:
     level: low
     tags: [alcohol]
     sources: [spirits]
-    aliases: [whiskey, bourbon, scotch, jack daniel's]
+    aliases: [whiskey, bourbon, scotch, jack daniel's, jameson, jim beam]
   white wine:
     level: low
     serving: 1 glass (150 ml)
     tags: [alcohol]
     sources: [wine]
-    aliases: [chardonnay, sauvignon blanc, pinot grigio, pinot gris, riesling]
+    aliases:
+      [chardonnay, sauvignon blanc, pinot grigio, pinot gris, riesling, sav blanc, sauv blanc,
+       savvy b]
     artwork: wine-glass
   wine:
     level: low

@@ -30,6 +30,7 @@ entries:
     groups: [fructans]
     small_serving: half a cup (15 g)
     swaps: [oats, quinoa flakes]
+    tags: [gluten]
     aliases: [corn flakes, frosties, frosted flakes, crunchy nut]
   flattened rice:
     level: low

@@ -86,7 +86,7 @@ entries:
     serving: 1 can (250 ml)
     swaps: [coffee]
     tags: [caffeine, fizzy]
-    aliases: [red bull, monster energy, rockstar]
+    aliases: [red bull, monster energy, rockstar, pre-workout drink, mountain dew, mtn dew]
   flavoured water:
     level: low
     aliases: [flavored water, infused water]
@@ -204,7 +204,7 @@ entries:
     swaps: [water, sparkling water]
     tags: [fizzy]
     aliases:
-      [soda, fizzy drink, fanta, fountain drink, orange soda, mountain dew, mtn dew, irn-bru,
+      [soda, fizzy drink, fanta, fountain drink, orange soda, irn-bru,
        jarritos, soda pop]
   sparkling water:
     level: low

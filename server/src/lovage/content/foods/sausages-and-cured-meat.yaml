@@ -151,7 +151,7 @@ entries:
     groups: [fructans]
     serving: 2 sausages (110 g)
     swaps: [chicken, pork, egg]
-    tags: [fatty]
+    tags: [wheat, gluten, fatty]
     sources: [pork, onion, garlic]
     aliases: [banger, snag, chipolata, pork sausage, italian sausage, salsiccia]
     artwork: hot-dog

@@ -29,9 +29,25 @@ entries:
     swaps: [dark chocolate]
     tags: [dairy]
     sources: [chocolate, milk]
-    aliases:
-      [candy bar, snickers, mars bar, kit kat, kitkat, twix, maltesers, butterfinger, reese's,
-       milky way]
+    aliases: [candy bar, mars bar, milky way]
+    artwork: chocolate-bar
+  chocolate peanut bar:
+    level: high
+    groups: [fructans, lactose]
+    serving: 1 bar (50 g)
+    swaps: [dark chocolate]
+    tags: [dairy]
+    sources: [chocolate bar, peanuts]
+    aliases: [snickers, butterfinger, reese's]
+    artwork: chocolate-bar
+  chocolate wafer bar:
+    level: high
+    groups: [fructans, lactose]
+    serving: 1 bar (50 g)
+    swaps: [dark chocolate]
+    tags: [wheat, gluten, dairy]
+    sources: [chocolate bar, wheat]
+    aliases: [kit kat, kitkat, twix, maltesers]
     artwork: chocolate-bar
   chocolate chips:
     level: moderate
