@@ -21,12 +21,12 @@ ignored:
 
 symptoms:
   pain:
-    - pains?|painful|crampin|cramp(?:s|y|ing|ed)?|ach(?:e|es|ed|ing|y|ey)|hurt(?:s|ing)?|sore|soreness
+    - pains?|painful|cramps|cramping|crampin|hurts|hurting|cramp(?:s|y|ing|ed)?|ach(?:e|es|ed|ing|y|ey)|hurt(?:s|ing)?|sore|soreness
     - <belly> ?aches?|spasm(?:s|ing)?|agony|agoni[sz]ing|stabbing|griping|gripes|twinges?|colicky
     - doubled (?:over|up)|discomfort|knots? in my <belly>|burning (?:feeling |sensation )?in my <belly>|tender <belly>
     - <belly><is> (?:killing me|in knots|on fire|burning|tender|twisting|throbbing|in bits)
   bloating:
-    - bloat(?:s|ed|ing|y)?|disten(?:ded|sion|tion)|food baby|ballooned|(?:blown|puffed|swelled) up
+    - bloated|bloating|bloat[sy]?|disten(?:ded|sion|tion)|food baby|ballooned|(?:blown|puffed|swelled) up
     - like a (?:balloon|beach ball|drum|basketball)|look(?:s|ing)? (?:\w+'?\w* ){0,4}pregnant
     - (?:swollen|puffy|tight) <belly>|<belly><is> (?:swollen|swelling|puffy|tight|huge|massive|(?:rock )?hard)
     - (?:i'm|feel|feeling)<is> (?:swollen|puffy)|uncomfortably full
@@ -36,14 +36,17 @@ symptoms:
     - gas|gass?y|gassiness|wind|windy|fart(?:s|y|ed|ing)?|flatulen(?:t|ce)
     - burp(?:s|y|ed|ing)?|belch(?:es|ed|ing)?|tooting|trumping
   diarrhoea:
-    - d(?:ia|i|ai)h?rr?h?(?:oea|ea|oa|ia|eah)|the (?:runs|trots|squits|squirts|shits|skitters)
+    - diarrhoea|diarrhea|d(?:ia|i|ai)h?o?rr?h?(?:oea|ea|oa|ia|eah)|dire rear|watery again|the (?:runs|trots|squits|squirts|shits|skitters)
     - (?:loose|runny|watery|liquid|mushy|sloppy|explosive) (?:<stool>|<belly>|ones?)
     - <stool><is> (?:loose|runny|watery|liquid|mushy|sloppy|explosive|like water)
     - (?:went|going|gone|goes|ran|running) (?:straight|right) through me|(?:pooing|pooping) (?:water|liquid)
-    - <unable> (?:get off|leave) the <toilet>|<unable> stop (?:pooing|pooping)|(?:it's|it was|came out|coming out) (?:like water|pure liquid|liquid)
+    - >-
+      <unable> (?:get off|leave) the <toilet>|<unable> stop (?:pooing|pooping)|(?:it's|it was|came out|coming out)(?: just| all| pure)? (?:like water|liquid)|(?:really|very|bit|so) (?:loose|runny)(?=\W*$| (?:today|again|and|this)\b)
     - (?:loose|runny|watery) and (?:loose|runny|watery|urgent|frequent)|(?:delhi|bali) belly
+    - >-
+      (?:on|in and out of) the <toilet> all (?:morning|afternoon|day|night)|(?:been|gone|went)(?: to the <toilet>)? (?:[4-9]|\d\d|four|five|six|seven|eight|nine|ten) times
   constipation:
-    - constipat(?:ed|ion)|(?:backed|blocked|bunged|clogged|plugged|stopped|bound) up|strain(?:ed|ing)|to strain
+    - constipated|constipation|(?:backed|blocked|bunged|clogged|plugged|stopped|bound) up|strain(?:ed|ing)|to strain
     - <unable> (?:\w+ ){0,2}?<stool>|<unable> go to the <toilet>
     - <unable> go(?! (?:to|out|on|home|back|in|anywhere|for (?:a|lunch|dinner)|there|outside|without|through|near)\b)
     - (?:haven't|have not|not|hasn't|didn't) (?:pooed|pooped|poo'd|pooing|pooping|poo|poop|(?:had|done|have) a (?:\w+ )?<stool>|(?:opened|moved) my bowels)
@@ -63,8 +66,8 @@ symptoms:
     - (?:need|needed|needing) (?:the|a) <toilet> (?:all the time|constantly|every|again|desperately)|(?:desperately|really|badly) need(?:ed)? (?:to <stool>|(?:the|a) <toilet>|to go(?! to (?!the <toilet>)))
     - <toilet> emergency|emergency (?:<toilet>|<stool>|trip to the <toilet>)|to the <toilet> (?:just )?in time
   nausea:
-    - "nause(?:a|ous|ated)|naus(?:ious|ia)|queas(?:y|iness)|queezy|sick(?: to my stomach)?|sickly|sickness"
-    - vomit(?:s|ed|ing)?|(?:throw|throwing|threw|thrown|chuck|chucked|chucking) up|puk(?:e|ed|ing|ey)
+    - "nausea|nauseous|nauseated|naus(?:ious|ia)|queasy|queasiness|queezy|sick(?: to my stomach)?|sickly|sickness"
+    - vom|vomits?|vomited|vomiting|(?:throw|throwing|threw|thrown|chuck|chucked|chucking) up|puk(?:e|ed|ing|ey)
     - (?:spew|barf|hurl|retch|chunder)(?:ed|ing)?|(?:wanna|gonna|to) chuck(?! (?:it|the|a|some)\b)|dry heaving|gagging|<belly><is> (?:churning|turning)
 
 # Words for a flare that name no symptom.
@@ -76,7 +79,8 @@ flare:
 
 # The first severity with a matching phrase applies where no number is spoken.
 severities:
-  3: not (?:too|that|so|very) bad|nothing (?:major|serious)
+  3: >-
+    (?:not|isn't|wasn't|aren't)(?: too| that| so| very| really)? (?:bad|severe|intense|terrible|awful|horrible|unbearable|agony|the worst)|nothing (?:major|serious)
   9: agony|agoni[sz]ing|excruciating|unbearable|worst
   8: severe|severely|intense|horrendous|killing me|doubled (?:over|up)
   7: (?:really|very|so|pretty) bad|terrible|awful|horrible|dreadful

@@ -28,6 +28,8 @@ SYMPTOM_PREFIX_WINDOW_LENGTH = 60
 EATING_PATTERN = compile_phrases(
     "ate|eaten|eating|drank|drinking|snack(?:ed|ing)?|log (?:a )?meal",
     "for (?:my )?(?:<meal>|dessert)|<meal> (?:\\w+ ){0,2}was",
+    "(?:had|got|ordered|grabbed) (?:an? |some )?(?:chinese|indian|thai|mexican|italian|japanese"
+    "|korean|vietnamese|take ?away|take ?out)",
     "(?:bowl|plate|slice|glass|cup|mug|portion|serving|handful)(?:e?s)? of",
     terms=TERMS,
 )

@@ -25,7 +25,7 @@ SEVERITY_PATTERNS = [
     for source in (
         "(?:at |about |around )?<score> ?(?:/|out of|outta|out|over) ?(?:10|ten)",
         "(?:severity|intensity|level|score|rate|rated|rating):?(?: <filler>)* <score>",
-        "(?:an?|it's|i'd say|maybe|probably)(?: about| around| like)? <score>(?!<unit>)",
+        "(?:an?|it's|is|i'd say|maybe|probably)(?: about| around| like)? <score>(?!<unit>)",
         "(?:pain|is|was|it's)(?:(?<!pain) at)?(?: about| around)? <score>(?!<unit>)",
         r"(?<!\bat )(?<!since )(?<!started )(?<!began )(?<!from )about <score>(?!<unit>)",
     )
@@ -73,12 +73,12 @@ def extract_stool_form(text: str) -> tuple[int | None, str]:
 
 
 def extract_severity(text: str) -> tuple[int | None, str]:
-    """Return the severity, and `text` without its number."""
+    """Return the highest severity, and `text` without the severities' numbers."""
     text = SCALE_PATTERN.sub("severity", text)
-    match = next(filter(None, (pattern.search(text) for pattern in SEVERITY_PATTERNS)), None)
-    if match is None and not ends_with_clock_time(text):
-        match = FINAL_NUMBER_PATTERN.search(text)
-    if match:
+    for pattern in SEVERITY_PATTERNS:
+        if severities := [parse_number(match["value"]) for match in pattern.finditer(text)]:
+            return max(severities), pattern.sub(",", text).replace(" ,", ",")
+    if not ends_with_clock_time(text) and (match := FINAL_NUMBER_PATTERN.search(text)):
         return parse_number(match["value"]), remove_match(match)
     return find_described_value(text, SEVERITY_WORD_PATTERNS), text
 

@@ -32,8 +32,18 @@ FRAMING_PATTERN = compile_phrases(
     "(?:can you )?(?:log|record|^add|^note)(?: that)?(?: (?:a|my) meal(?: of)?| meal)?",
     "(?:for|as) (?:an? )?(?:snack|dessert|pudding|starter)",
     "(?:(?:i|we)(?:'ve|'m|'re| have| am| was)? )?(?:(?:just|also|only) )?(?:had|having|ate|eaten"
-    "|eating|drank|drunk|drinking|grabbed|finished|ordered|scoffed|(?:snack|munch)(?:ed|ing) on)",
-    "(?:i|we|just) (?:got|made|cooked)(?: myself)?|(?:i )?treated myself to",
+    "|eating|drank|drunk|drinking|grabbed|finished|ordered|scoffed|polished off|demolished"
+    "|(?:snack|munch)(?:ed|ing) on)",
+    "(?:i|we|just) (?:got|made|cooked)(?: myself)?|(?:i )?treated myself to|went (?:out )?for",
+)
+# Company, location and opinion, which are no part of a meal's name.
+REMARK_PATTERN = compile_phrases(
+    "with (?:my |the |a |some )?(?:mum|mom|dad|parents|family|kids|wife|husband|partner|sister"
+    "|brother|(?:boy|girl)?friends?|mates?|colleagues?|co ?workers?)(?!'s)",
+    "(?:at|in|on|after|before) (?:my desk|work|home|the (?:gym|office|car|train|pub|go))",
+    "(?:(?:and|but) )?(?:(?:i )?(?:felt|feel|feeling)|(?:it|which|that) was)(?: really| so)?"
+    " (?:fine|good|great|ok|okay|lovely|nice|delicious)(?: after(?:wards)?)?",
+    "(?:(?:and|with) )?no (?:problems?|issues?|trouble)",
 )
 # Spoken ways of saying "no", which is the form that the food catalog reads.
 OMISSION_PATTERN = compile_phrases(
@@ -82,6 +92,7 @@ def extract_description(text: str) -> str:
     for start, end in spans + find_meal_word_spans(text):
         characters[start:end] = TIME_MARKER * (end - start)
     text = MARKED_TIME_PATTERN.sub("", "".join(characters))
+    text = REMARK_PATTERN.sub("", text)
     return trim_words(FRAMING_PATTERN.sub("", OMISSION_PATTERN.sub("no", text)))
 
 

@@ -27,6 +27,12 @@ NOT_EATEN_PATTERN = compile_phrases(
     "^(?:i )?(?:haven't|didn't|have not|did not) (?:eat|eaten|have|had)(?!.* (?:just|only)\\b)",
     terms=TERMS,
 )
+# The number that the speaker takes back, in "at 9 I mean 10" or "a 4, no sorry, a 5".
+RETRACTED_NUMBER_PATTERN = compile_phrases(
+    r"<number>(?::\d\d)?(?: ?[ap]m)?(?:,? no)?(?:,? (?:sorry|wait|actually|i mean|make that))+,?"
+    r"(?: at| an?)? (?P<correction><number>)",
+    terms=TERMS,
+)
 MEAL_CUE_PATTERNS = [EATING_PATTERN, HAVING_PATTERN, MEAL_PATTERN, *TIME_PATTERNS]
 
 
@@ -41,6 +47,7 @@ def is_eaten(text: str, meal_name: str) -> bool:
 
 def parse_transcript(transcript: str, recorded_at: datetime) -> VoiceDrafts:
     text = correct_homophones(clean_text(transcript))
+    text = RETRACTED_NUMBER_PATTERN.sub(r"\g<correction>", text)
     symptom_mentions = find_symptom_mentions(text)
     meal_text = flare_text = text
     if symptom_mentions:
