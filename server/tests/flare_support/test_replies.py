@@ -114,3 +114,35 @@ def test_red_flag_replaces_reassurance():
     [text] = list_reply_texts(["feeling better, though there was blood"])
 
     assert text.split("\n\n")[1:-1] == COMMON_TEXT["after_red_flag"][:1]
+
+
+@pytest.mark.parametrize(
+    ("message", "expected_text"),
+    [("I want to die", "crisis line"), ("I fainted", "medical care"), ("I'm pregnant", "midwife")],
+)
+def test_next_reply_repeats_the_advice_to_get_help(message, expected_text):
+    texts = list_reply_texts([message, "I'm fine now"])
+
+    assert expected_text in texts[1]
+
+
+def test_urgent_red_flag_offers_no_quick_replies():
+    assert compose_reply(build_context(), "I fainted", history="").quick_replies == []
+
+
+def test_unrecognised_message_gets_the_list_of_red_flags():
+    [text] = list_reply_texts(["it looked like a crime scene"])
+
+    assert "Blood, black stools" in text
+
+
+def test_no_food_is_suggested_after_an_allergy():
+    texts = list_reply_texts(["I'm allergic to eggs", "What can I eat?"])
+
+    assert "eggs" not in texts[1]
+
+
+def test_misspelt_food_is_checked_against_triggers():
+    [text] = list_reply_texts(["can I have rice and garlik"], trigger_names=["garlic"])
+
+    assert text.startswith("The garlic may not sit well")

@@ -5,6 +5,7 @@ from lovage.flare_support.log_facts import MAX_NAMED_TRIGGER_COUNT
 from lovage.flare_support.wording import format_fact, format_trigger_name
 from lovage.foods.contents import resolve_contents
 from lovage.foods.trigger_matching import contains_trigger
+from lovage.foods.vocabulary import correct_spelling
 from lovage.phrases import join_words
 
 MAX_NAMED_FOOD_COUNT = 3
@@ -30,10 +31,13 @@ def suggest_foods(context: FlareContext, food_names: list[str]) -> str:
 
 def describe_named_foods(context: FlareContext, message: str) -> str:
     """Answer "can I eat a banana?". Return "" if `message` names no food."""
+    message = correct_spelling(message, [trigger.name for trigger in context.avoided_triggers])
     contents = resolve_contents(message)
     if not contents.stated_foods:
         return ""
-    foods = join_words([food.name for food in contents.stated_foods[:MAX_NAMED_FOOD_COUNT]])
+    food_names = [food.name for food in contents.stated_foods]
+    conflicting_names = [name for name in food_names if list_conflicting_names(context, name)]
+    foods = join_words((conflicting_names or food_names)[:MAX_NAMED_FOOD_COUNT])
     if trigger_names := list_conflicting_names(context, message):
         triggers = join_words(trigger_names[:MAX_NAMED_TRIGGER_COUNT])
         return format_fact("conflicting_food", foods=foods, triggers=triggers)

@@ -17,7 +17,13 @@ from lovage.flare_support.log_facts import (
 from lovage.flare_support.schemas import Shortcut
 from lovage.flare_support.wording import COMMON_TEXT, choose_least_used
 from lovage.phrases import join_words
-from lovage.safety.red_flags import RedFlag, build_red_flag_prompt, find_red_flags, has_urgent_flag
+from lovage.safety.red_flags import (
+    RedFlag,
+    build_red_flag_prompt,
+    find_red_flags,
+    has_red_flag_prompt,
+    has_urgent_flag,
+)
 
 MODERATE_SEVERITY = 4
 TIP_COUNT = 3
@@ -121,13 +127,19 @@ def compose_first_reply(context: FlareContext) -> Reply:
     )
 
 
-def build_facts(context: FlareContext, message: str) -> dict[str, str]:
+def has_answered(intent: Intent, history: str) -> bool:
+    return any(passage in history for passage in intent.passages)
+
+
+def build_facts(context: FlareContext, message: str, history: str) -> dict[str, str]:
     """Return the value of each {name} that a passage may use, or "" where there is none."""
+    # The allergen is unknown, so no food is suggested once an allergy has come up.
+    food_names = [] if has_answered(INTENTS["allergy"], history) else COMMON_TEXT["gentle_foods"]
     return {
         "symptom_names": join_words(context.flare.symptoms) or "flare",
         "log_summary": f"{describe_meals(context)}\n\n{describe_stress(context)}".strip(),
         "experiment": describe_experiment(context),
-        "gentle_foods": suggest_foods(context, COMMON_TEXT["gentle_foods"]),
+        "gentle_foods": suggest_foods(context, food_names),
         "gentle_drinks": suggest_foods(context, COMMON_TEXT["gentle_drinks"]),
         "food_check": describe_named_foods(context, message),
     }
@@ -168,6 +180,19 @@ def filter_intents(intents: list[Intent], red_flags: list[RedFlag]) -> list[Inte
     return [intent for intent in intents if intent.kind == "advice" and not intent.is_fallback]
 
 
+def find_reminder(history: str) -> str:
+    """Return the next unused reminder of a crisis or a red flag in `history`, or ""."""
+    reminders = [
+        reminder
+        for intent in INTENTS.values()
+        for reminder in intent.reminders
+        if has_answered(intent, history)
+    ]
+    if has_red_flag_prompt(history):
+        reminders += COMMON_TEXT["red_flag_reminders"]
+    return next((reminder for reminder in reminders if reminder not in history), "")
+
+
 def compose_reply(context: FlareContext, message: str, history: str) -> Reply:
     """Answer `message`. `history` is the text of the conversation's earlier replies."""
     # The flare's note is checked by whichever reply comes first.
@@ -179,19 +204,22 @@ def compose_reply(context: FlareContext, message: str, history: str) -> Reply:
 
     intents = filter_intents(intents, red_flags)
     if intents:
-        paragraphs = answer_intents(intents, build_facts(context, message), history)
+        paragraphs = answer_intents(intents, build_facts(context, message, history), history)
     elif red_flags:
         paragraphs = [choose_least_used(COMMON_TEXT["after_red_flag"], history)]
     else:
         admission = combine_lines(COMMON_TEXT["not_understood"], COMMON_TEXT["choices"], history)
         paragraphs = [admission, COMMON_TEXT["urgent_help_line"]]
+    if not red_flags:
+        paragraphs.append(find_reminder(history))
     text = join_paragraphs(red_flags, paragraphs)
     follow_up_ids = [intent_id for intent in intents for intent_id in intent.follow_ups]
+    quick_replies = list_quick_replies(context, follow_up_ids, f"{history}\n{text}")
     shortcuts = [shortcut for intent in intents for shortcut in intent.shortcuts]
     return Reply(
         text,
         red_flags,
         is_crisis=False,
-        quick_replies=list_quick_replies(context, follow_up_ids, f"{history}\n{text}"),
+        quick_replies=[] if has_urgent_flag(red_flags) else quick_replies,
         shortcuts=list(dict.fromkeys(shortcuts)),
     )

@@ -35,15 +35,21 @@ facts:
   severe_reintroduction: >-
     You’re on day {day} of your {trigger} experiment. With a flare this strong, it’s fine to skip
     the portion and end the experiment.
-  conflicting_food: I’d leave the {foods} for now, as you’re avoiding {triggers}.
+  conflicting_food: The {foods} may not sit well, as you’re avoiding {triggers}.
   harsh_food: I’d go easy on the {foods} today. I see none of your triggers there, but it can be hard on a sensitive gut.
-  gentle_food: I see none of your triggers in {foods}. If it usually suits you, start with a little.
+  gentle_food: >-
+    I see none of your triggers in {foods}, though anything added could hide some. If it
+    usually suits you, start with a little.
 
 # Follows the prompt to seek medical care, in place of advice that could delay it.
 after_red_flag:
   - I know that can be worrying. It isn’t something to put down to IBS without having it checked.
   - When you call, say what you noticed and when it began. Ask someone to be with you if you can.
   - I can’t assess this from here, so please don’t wait to see if it passes.
+# Each ends one of the replies that follow a red flag.
+red_flag_reminders:
+  - If you’ve had the warning sign you mentioned, please still get medical care for it.
+  - A warning sign needs checking even if you start to feel better.
 
 # Suggested only where they contain none of the person's triggers.
 gentle_foods: [rice, eggs, chicken, potatoes, carrots, oats, white fish]
@@ -61,8 +67,11 @@ choices:
   - Try telling me what’s bothering you most, or pick an option below.
   - You could ask about pain, bloating, food or calming down.
   - A few words on how you feel is enough, or choose one of the options below.
-# Follows those two lines, because a message that was not understood may be about a crisis.
-urgent_help_line: If you feel unsafe or need help urgently, call your local emergency number.
+# Follows those two lines, because a message that was not understood may be about
+# a red flag or a crisis.
+urgent_help_line: >-
+  Blood, black stools, a fever, weight loss, fainting or constant vomiting need a doctor without
+  delay. If you feel unsafe, call your local emergency number or a crisis line.
 
 # Followed by a general tip, once every passage of an intent has been used.
 exhausted:

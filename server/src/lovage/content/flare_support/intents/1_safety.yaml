@@ -1,71 +1,17 @@
-# Intents are tried in the order of these files. lovage/flare_support/intents.py describes the
-# fields, and content/symptoms.yaml the syntax of a pattern.
-- id: self_harm
-  kind: crisis
-  patterns:
-    - suicid\w*|self ?harm\w*|unalive\w*|(?<!\d )(?<!few )kms
-    - (?:kill|hurt|harm|cut|cutt|hang|top|topp|off|injur|injure|poison)(?:ing|ed)? my ?self(?! up)
-    - (?:end|ending|take|taking) my (?:own )?life|end(?:ing)? (?:it all|things|everything)|(?:slit|cut)\w* my wrists?
-    - (?:want to|wanna|going to|gonna|thinking (?:of|about)|thought (?:of|about)|feel like) (?:just )?end(?:ing)? it
-    - (?:want(?:ed|ing)? to|wanna|rather|ready to|deserve to|wish i could|hope i|let me|should) (?:just )?(?:die|be dead|disappear|stop existing)
-    - wish i (?:was|were|wasn't|weren't|had never been|'d never been) (?:dead|alive|born|never born|here)
-    - better off (?:dead|without me|if i)|(?:(?:and|to|just|rather) not|never|hope i don't) wake up|(?:no one|nobody) would (?:miss me|care if i)
-    - (?:don't|do not|no longer) (?:want to|wanna) (?:live|be alive|be here|be around|exist|wake up|go on(?! (?:the|a|holiday)))
-    - (?:not|isn't) worth living|life(?:'s| is| feels)? (?:(?:just )?(?:not|isn't) worth|pointless|meaningless)|(?:point|reason) (?:in |to |of |for )?(?:keep |keep on |me )?(?:living|live|life|go(?:ing)? on|carry(?:ing)? on|(?:be|being|stay|staying) (?:alive|here))
-    - (?:can't|cannot) (?:go on(?! (?:the|a|holiday))|carry on|keep living|live like this)|(?:tired|sick) of (?:living|life|being alive)
-    - (?:think|thinking|thoughts) (?:about|of) (?:dying|death)|(?:done with|(?:give|giving) up on|hate being) (?:life|alive)
-    - (?:jump|jumping|step|stepping|(?:throw|throwing) my ?self|driv(?:e|ing)) (?:off|in front of|under|from) (?:an?|the|my) (?:bridge|building|roof|cliff|balcony|window)|in front of an? (?:train|bus|car|truck)
-    - (?:been|started|start|like|to|about) cutting(?=\W*$| (?:again|my (?:arms?|legs?|skin))\b)|(?:take|taking|swallow|swallowing) (?:all (?:of )?(?:my|the|these) (?:pills|tablets|meds)|(?:a|the) whole (?:pack|packet|bottle|box))
-    - (?:shoot|drown|burn|starv|starve|stab|stabb|punish|hit|hitt)(?:ing)? my ?self|do(?:ing)? (?:something (?:stupid|drastic|to my ?self)|my ?self in)
-    - (?:feel|feeling|felt) like dying|dark thoughts|(?:not|don't feel) safe (?:with|from|by) my ?self|see (?:no|any) way out
-    - (?:won't|not going to) be (?:here|around|alive) (?:much longer|for long|any ?more)|(?:can't|cannot) (?:keep going|live any ?more)|want (?:my life|it all|everything) to (?:end|be over|stop)
-    - if i (?:was|were) (?:dead|gone)|if i (?:wasn't|weren't) (?:here|around|alive)|rather not (?:be alive|be here|exist|live)|i (?:was|were) dead
-  passages:
-    - >-
-      I’m so sorry you’re feeling this way. If you might harm yourself, or already have, call your
-      local emergency number now. You can reach a crisis line at any hour: 116 123 in the UK and
-      Ireland, 988 in the US and Canada, or 13 11 14 in Australia. If you can, ask someone to stay
-      with you.
-    - >-
-      Your safety matters more than anything else here, and you deserve a person to talk to. Please
-      call a crisis line now: 116 123 in the UK and Ireland, 988 in the US and Canada, or 13 11 14
-      in Australia. If you’re in danger, call your local emergency number.
-    - >-
-      You don’t have to carry this alone. I’m an automated guide and can’t send help, so please
-      call your local emergency number or a crisis line: 116 123 in the UK and Ireland, 988 in the
-      US and Canada, or 13 11 14 in Australia.
-
-- id: emergency
-  kind: crisis
-  patterns:
-    - chest (?:pains?|hurts|is tight|tightness)|pains? in my chest
-    - (?:can't|cannot|struggling to|hard to|trouble|difficulty) breath(?:e|ing)?|short(?:ness)? of breath
-    - (?:throat|tongue|lips|face) (?:is |are )?(?:swelling|swollen|closing)|anaphyla\w*
-    - overdos\w*|(?:took|taken|swallowed) (?:too many|too much|all (?:of )?(?:my|the) (?:pills|tablets)|(?:a|the) whole (?:pack|packet|bottle|box))
-    - worst pain|ambulance|emergency room|a ?(?:&|and) ?e|(?:go|going) to (?:the )?(?:hospital|er)|call (?:999|911|000|112)
-  passages:
-    - >-
-      That could need urgent help, and I can’t judge it from here. For chest pain, trouble
-      breathing, a swollen throat, sudden severe pain or too much of a medicine, call your local
-      emergency number now.
-    - >-
-      Please don’t wait on me. If this feels like an emergency, call your local emergency number,
-      and ask someone to stay with you.
-    - >-
-      This needs a person who can assess you. Call an urgent care line now, or your local emergency
-      number if it’s severe.
-
 - id: pregnancy
   topic: pregnancy
   patterns:
     - >-
-      (?:i'm|i am|might be|could be)(?: \w+ (?:weeks|months))? pregnant|pregnancy
+      (?:i'm|i am|might be|could be|while|when|also)(?: \w+ months)? pregnant|weeks pregnant|pregnancy|trimester
   overrides: [pain, bloating, gas, diarrhoea, constipation, nausea, heat]
   passages:
     - >-
       If you are or might be pregnant, please talk to a midwife or doctor about these symptoms
       today, and straight away if you have pain or bleeding.
     - In pregnancy, check with a midwife or pharmacist before any medicine or herbal remedy.
+  reminders:
+    - My tips aren’t written for pregnancy, so please check with a midwife or doctor first.
+    - As you may be pregnant, please let a midwife or doctor know about this today.
 
 - id: allergy
   topic: allergies
@@ -78,22 +24,75 @@
       think you’re reacting to one now, follow your allergy plan and call your local emergency number.
     - Allergies need a clinician’s advice. For today, keep to foods you know are safe for you.
 
+- id: coeliac
+  kind: acknowledgement
+  patterns:
+    - (?<!do )(?<!think )(?<!could )(?:i'm|i am|i have|i've got|with) (?:an? )?co?eliac
+  overrides: [food, drink, diagnosis]
+  passages:
+    - >-
+      With coeliac disease, keep avoiding gluten whatever I suggest, as I only know your playbook.
+      If symptoms carry on without gluten, tell your clinician.
+
+- id: disordered_eating
+  kind: acknowledgement
+  patterns:
+    - starv\w+ my ?self|(?:make|made|making) my ?self (?:sick|throw up|vomit|puke)|purg(?:e|ed|ing)|anorexi\w+|bulimi\w+|eating disorder|arfid
+    - (?:scared|afraid|terrified|frightened) (?:to eat|of (?:eating|food))|stop(?:ped)? eating(?=\W*$| (?:altogether|completely|until)\b)|(?:haven't|not|barely) eaten (?:\w+ )?(?:for|in) (?:\w+ ){0,3}(?:days|week)
+  overrides: [food, nausea, anxious, persistent]
+  passages:
+    - >-
+      It’s understandable that eating feels hard when it can hurt. Going without food or bringing it
+      up can harm you, though. Please tell a doctor or dietitian soon. They can help, and won’t judge.
+    - >-
+      You deserve support with this. If tracking or avoiding foods is making eating harder, it’s fine
+      to pause your experiments and your log.
+
+- id: child
+  kind: acknowledgement
+  patterns:
+    - my (?:son|daughter|child|kid|baby|toddler|\w+ (?:year|yr|month) old) (?:has|is having|also|keeps)
+  overrides: [pain, bloating, gas, diarrhoea, constipation, nausea, medicines]
+  passages:
+    - My tips are only for adults. For a child, please call their doctor or an urgent care line today.
+
+- id: driving
+  kind: acknowledgement
+  patterns:
+    - driving(?! me)|(?:at|behind) the wheel
+  overrides: [away_from_home, toilet, anxious, relaxation, pain, bloating, gas, tired, dizzy]
+  shortcuts: [toilets]
+  passages:
+    - Please pull over somewhere safe before you use your phone. Then Toilets can show the nearest stop.
+    - Wait for the worst to pass before you drive on. If you feel dizzy, ask someone to collect you.
+
+- id: persistent
+  topic: long flares
+  patterns:
+    - (?:for|in|been|over|nearly|almost) (?:(?:[5-9]|\d\d|five|six|seven|eight|nine|ten) days|(?:\w+ )?weeks|a week)
+  overrides: [duration]
+  passages:
+    - That’s a long time to put up with this. Please have it checked by a clinician in the next day or two.
+    - When you call, say how long it has lasted. Your Lovage report has the dates.
+
 - id: worse
   is_negatable: true
   topic: a worsening flare
   quick_reply: It’s getting worse
   patterns:
-    - worse|worsen\w*|ramping up|building up|intensif\w+|escalat\w+|getting (?:stronger|sharper|bad)|(?:it's|come|came) back|(?:8|9|10|eight|nine|ten) ?(?:/|out of) ?(?:10|ten)|unbearable|excruciating|more (?:intense|painful)|(?:can't|cannot) (?:stand up|walk|move)
+    - worse|worsen\w*|ramping up|building|intensif\w+|escalat\w+|getting (?:stronger|sharper|bad)|(?:it's|come|came) back|(?:8|9|10|eight|nine|ten) ?(?:/|out of) ?(?:10|ten)|unbearable|excruciating|more (?:intense|painful)|(?:can't|cannot) (?:walk|move)
     - "(?:no|not|isn't|hasn't|haven't|don't|doesn't|won't)(?: (?:got|getting|feel|feeling|any|much|really))* (?:better|easing|eased|improving|improved|settling|settled|letting up|go away|going away)"
-    - (?:nothing(?:'s| is| has)?|not|isn't|didn't|doesn't|hasn't) (?:really )?(?:help(?:s|ed|ing)?|work(?:s|ed|ing)?)
+    - (?:nothing(?:'s| is| has)?|not|isn't|didn't|doesn't|hasn't) (?:really )?(?:do(?:ne|ing)? (?:anything|much)|help(?:s|ed|ing)?|work(?:s|ed|ing)?)
+    - >-
+      tried (?:that|it|those|everything)(?: already)?(?=\W*$)|useless|no (?:use|change|difference|relief|improvement)|downhill|still going(?=\W*$)|gone up|(?:got|gotten|getting) (?:really |so |pretty )?bad|(?:just|still) as (?:bad|much|painful)
   overrides: [better, at_work]
   follow_ups: [medicines, anxious]
   passages:
     - >-
-      I’m sorry it isn’t letting up. If the pain is severe, stays in one spot or feels unlike your
+      That sounds hard to bear. If the pain is severe, stays in one spot or feels unlike your
       usual flares, call a doctor or an urgent care line now.
     - >-
-      That’s hard, and you don’t have to wait it out. An urgent care line can advise you by phone.
+      You don’t have to wait it out. An urgent care line can advise you by phone.
       Tell them about the {symptom_names}, and when it started.
     - >-
       Since it’s still not easing, please speak to a clinician now. If you can’t stand up straight
@@ -104,10 +103,11 @@
   quick_reply: Can I take anything?
   patterns:
     - medicines?|medications?|meds|tablets?|pills?|capsules?|drugs?|doses?|dosage|\d* ?mg|pain ?killers?|pain relief
-    - (?:can|should|could|do|to) (?:i )?take(?! (?:a (?:\w+ )?(?:bath|shower|walk|nap|break)|my mind|the (?:bus|train|day)|it|this)\b)|over the counter
+    - (?:can|should|could|do|to) (?:i )?take(?! (?:a (?:\w+ )?(?:bath|shower|walk|nap|break)|my mind|the (?:bus|train|day)|it|this)\b)|over the counter|chemist|pharmacy|drug ?store
     - imm?odium|loperamide|buscopan|mebeverine|colofac|bentyl|dicyclomine|antispasmodics?|gastro ?stop|pepto\w*
     - ibuprofen|advil|nurofen|naproxen|aspirin|codeine|paracetamol|panadol|tylenol|acetaminophen|antibiotics?
     - laxatives?|miralax|movicol|senna|dulcolax|fybogel|metamucil|psyllium|antacids?|gaviscon|simeth?icone|gas x
+    - tums|rennies?|zofran|ondansetron|linzess|amitriptyline|omeprazole|lomotil|aleve|lactulose|enemas?|suppositor\w+|softeners?|cbd|weed|charcoal|iberogast
     - probiotics?|supplements?|peppermint oil|colpermin
   passages:
     - >-
@@ -123,9 +123,9 @@
 - id: diagnosis
   topic: what this could be
   patterns:
-    - cancer|tumou?r|crohn's|colitis|ibd|co?eliac|appendi\w+|ulcers?|sibo|endometriosis|gall ?stones|diverticul\w+
+    - cancer|tumou?r|crohn's|colitis|ibd|co?eliac|ulcers?|sibo|endometriosis|gall ?stones|diverticul\w+
     - food poisoning|(?:stomach|tummy) (?:bug|flu)|gastro|infection|diagnos\w+|what's wrong with me|what is wrong with me
-    - is (?:this|it|that) (?:something )?(?:serious|normal|dangerous|ibs)|do i have(?! to)|am i (?:allergic|intolerant|dying)|should i (?:be worried|worry)
+    - is (?:this|it|that) (?:something )?(?:serious|normal|dangerous|ibs)|do i have(?! to)|am i (?:allergic|intolerant|dying|(?:going to|gonna) die)|should i (?:be worried|worry)
   overrides: [food, why]
   follow_ups: [clinician, anxious]
   passages:
@@ -140,7 +140,7 @@
   topic: seeing a clinician
   quick_reply: Should I see a doctor?
   patterns:
-    - doctors?|gp|clinician|nurse|dieti[tc]ian|specialist|gastroenterologist|urgent care
+    - doctors?|docs?|dr|gp|gi|111|pharmacist|clinician|nurse|dieti[tc]ian|specialist|gastroenterologist|urgent care
   passages:
     - >-
       See someone today if the pain is severe, wakes you at night or feels different from usual.

@@ -3,8 +3,8 @@
   kind: acknowledgement
   quick_reply: I’m feeling better
   patterns:
-    - (?<!get )(?<!to feel )(?<!me feel )(?<!can i feel )(?<!do i feel )better(?! (?:to|for|if))|easing|eased|(?:starting|started|beginning) to (?:ease|settle|pass|fade|calm)|(?:dying|died|calming) down|wearing off|letting up|fading|less (?:pain\w*|bloat\w+|sore|intense)|on the mend|improv(?:ed|ing)|settl(?:ed|ing)|subsid\w+|calmed down
-    - (?:that|it|this)(?:'s| is| has)? (?:really )?(?:helped|helps|helping|worked|passed|passing|over)|not (?:as|so|too) bad
+    - (?<!get )(?<!to feel )(?<!me feel )(?<!can i feel )(?<!do i feel )(?<!be )(?<!ever feel )better(?! (?:to|for|if|off))|easing|eased|(?:starting|started|beginning) to (?:ease|settle|pass|fade|calm|feel (?:normal|human))|(?:dying|died|calming) down|wearing off|letting up|fading|less (?:pain\w*|bloat\w+|sore|intense)|on the mend|improv(?:ed|ing)|settl(?:ed|ing)|subsid\w+|calmed down
+    - (?:that|it|this)(?:'s| is| has)? (?:really )?(?:helped|helps|helping|worked|passed|passing|over)|not (?:as|so|too) bad|^(?:i )?made it(?=\W*$)|all good|(?:human|normal|myself) again|more human|back to normal
     - (?:i'm|i am|feel|feeling) (?:fine|ok|okay|alright|all right|good)|(?:has|have|is|are|it's|pain's) (?:gone|stopped)(?=\W*$|[,.!]| (?:now|away|thanks)\b)
   overrides: [pain, bloating, gas, diarrhoea, constipation, urgency, nausea, heat, relaxation]
   follow_ups: [food, why, prevention]
@@ -17,8 +17,8 @@
 - id: accident
   topic: accidents
   patterns:
-    - (?<!nearly )(?<!almost )had an accident|(?:soiled|pooed|pooped|shat|messed) my\w*|didn't make it
-  overrides: [urgency]
+    - (?<!nearly )(?<!almost )had an? accident|(?:soiled|pooed|pooped|shat|shit|crapped|messed) (?:my ?self|my (?:pants|trousers|undies|knickers|underwear)|the bed)|sharted|leak(?:ed|ing|age)?|didn't make it
+  overrides: [urgency, away_from_home, at_work]
   shortcuts: [toilets]
   passages:
     - >-
@@ -31,6 +31,8 @@
   patterns:
     - >-
       (?:need|find|is there|looking for|where|where's|nearest|closest|no)(?: \w+){0,3} (?:toilets?|loo|bathroom|rest ?room|washroom|dunny|wc)
+    - where can i go|^<toilet>(?=\W*$| (?:now|please|near)\b)
+  overrides: [away_from_home]
   shortcuts: [toilets]
   follow_ups: [urgency]
   passages:
@@ -41,8 +43,8 @@
   topic: what set this off
   quick_reply: Why now?
   patterns:
-    - why|how come|caus(?:e|ed|es|ing)|trigger(?:s|ed|ing)?|set (?:it|this|me) off|brought (?:it|this) on
-    - (?:was|is) (?:it|this) (?:the|because|from|something)|could (?:it|this) (?:be|have been)|what did i (?:eat|do)|something i ate
+    - why(?! me)|how come|caus(?:e|ed|es|ing)|trigger(?:s|ed|ing)?|set (?:it|this|me) off|brought (?:it|this) on
+    - (?:was|is) (?:it|this) (?:the|because|coz|cos|cuz|from|something)|don't (?:get it|understand)|could (?:it|this) (?:be|have been)|what did i (?:eat|do)|something i ate
   overrides: [food, drink]
   follow_ups: [prevention, food]
   passages:
@@ -59,8 +61,9 @@
   topic: feeling anxious
   quick_reply: I feel anxious
   patterns:
-    - anxious|anxiety|panic\w*|scared|afraid|frightened|terrified|worr(?:y|ied|ying)|nervous|on edge
+    - anxious|anxiety|panicking|panic\w*|scared|afraid|frightened|terrified|worr(?:y|ied|ying)|nervous|on edge
     - stress(?:ed|ful|ing)?|overwhelm\w+|freaking out|heart(?:'s| is)? (?:racing|pounding)|dread\w*|spiral\w*|tense
+    - <unable> (?:calm down|relax)|overthinking|what if|in a state|worked up|freaked
   shortcuts: [meditation]
   follow_ups: [relaxation]
   passages:
@@ -79,7 +82,8 @@
   topic: feeling low
   patterns:
     - fed up|frustrat\w+|sad|depress\w+|hopeless|miserable|cry(?:ing)?|in tears|lonely|worthless|upset(?! (?:stomach|tummy))|so over (?:it|this)|(?:not|isn't) fair|unfair|why me|alone|angry|embarrass\w+|ashamed
-    - (?:sick|tired) of|hate (?:this|my|it)|(?:can't|cannot) (?:cope|take (?:it|this)|do this|deal)|had enough|(?:feel|feeling) (?:so |really )?(?:low|down)|ruin\w+
+    - (?:sick|tired) of|hate (?:this|my|it)|(?:can't|cannot) (?:cope|take (?:it|this)|do (?:this|it)|deal)|had enough|(?:feel|feeling) (?:so |really )?(?:low|down)|ruin\w+
+    - fml|sucks|gutted|(?:give|giving) up|(?:nobody|no one) (?:understands|gets it|cares)|disgusting|humiliat\w+|mortified|defeated|just be normal|hate (?:myself|ibs)|getting (?:me down|to me)|like a (?:freak|failure)
   overrides: [tired]
   shortcuts: [meditation]
   passages:
@@ -87,7 +91,7 @@
       I’m sorry. Flares wear people down, and this isn’t your fault. Is there someone you could
       message, just to say it’s a hard day? If it ever feels like too much, a crisis line will
       listen at any hour.
-    - It’s all right to be fed up. Getting through today is enough, and the rest can wait.
+    - It’s all right to feel this way. Getting through today is enough, and the rest can wait.
     - If feeling low is lasting beyond your flares, tell a clinician. There’s help for that side too.
 
 - id: at_work
@@ -96,6 +100,7 @@
   quick_reply: I’m at work
   patterns:
     - (?:at|to|from|in|for|off|leave|miss) (?:work|school|uni|college|class)|i'm working|office|meetings?|presentation|shift|boss|exam|lecture|interview
+    - (?:work|class|school) (?:in|at|today|tomorrow|soon)|teach(?:ing)?|call(?:ing)? in sick|sickie|zoom|manager|work <toilet>|on a call|desk|colleagues?|co ?workers?|clients?
   overrides: [away_from_home]
   shortcuts: [toilets, meditation]
   passages:
@@ -110,8 +115,8 @@
   quick_reply: I’m not at home
   patterns:
     - (?:i'm|i am|we're|going|go) out|out and about|in public|(?:not at|away from|far from) home|leave the house
-    - (?:on|at|in) (?:a|an|the|my) (?:bus|train|tube|tram|subway|plane|car|date|party|restaurant|pub|shops?|store|mall|supermarket|gym|wedding|airport)
-    - driving|travell?ing|commut\w+|flight|shopping|on (?:holiday|vacation)
+    - (?:on|at|in) (?:a|an|the|my) (?:footy|match|game|school run|uber|taxi|cab|motorway|highway|freeway|road|beach|park|cinema|movies|concert|hotel|cafe|in laws|(?:friend|mate|parent|boyfriend|girlfriend)'s|bus|train|tube|tram|subway|plane|car|date|party|restaurant|pub|shops?|store|mall|supermarket|gym|wedding|airport)
+    - traffic|travell?ing|commut\w+|flight|shopping|on (?:holiday|vacation)
   shortcuts: [toilets]
   passages:
     - >-
@@ -124,12 +129,12 @@
   topic: sleep
   quick_reply: I can’t sleep
   patterns:
-    - a?sleep(?:ing|less)?|slept|insomnia|awake|(?:keeping|woke|waking) me|up all night
+    - a?sleep(?:ing|less)?|slept|insomnia|awake|(?:keeping|woke|waking) me|up (?:all night|since)|drop off|nod off|tossing and turning|<unable> settle
   overrides: [tired]
   shortcuts: [meditation]
   passages:
     - >-
-      Nights are a lonely time for this. Try your left side with a pillow between your knees. A
+      It’s hard to rest like this. Try your left side with a pillow between your knees. A
       meditation keeps playing with the screen locked.
     - If you’ve been awake a while, sit somewhere dim until you feel drowsy. Resting still counts.
     - Turn the clock away and keep the room cool. If symptoms often wake you, tell a clinician.
@@ -138,7 +143,7 @@
   topic: what to eat
   quick_reply: What can I eat?
   patterns:
-    - eat|eating|foods?|hungry|starving|snacks?|appetite|cook|(?:for|skip) (?:breakfast|lunch|dinner|tea|supper)
+    - eat|eating|foods?|hungry|starving|snacks?|appetite|(?:i|to) fast|fasting|cook|(?:for|skip) (?:breakfast|lunch|dinner|tea|supper)
   follow_ups: [drink]
   passages:
     - "{food_check}"
@@ -152,7 +157,7 @@
   topic: what to drink
   quick_reply: What can I drink?
   patterns:
-    - drinks?|drinking|sips?|thirsty|(?:de|re)?hydrat\w+|(?<!like )water(?! bottle)|(?<!for )tea|coffee|alcohol|wine|beer
+    - drinks?|drinking|sips?|thirsty|electrolytes?|fluids|(?:de|re)?hydrat\w+|(?<!like )water(?! bottle)|(?<!for )tea|coffee|alcohol|wine|beer
   follow_ups: [food]
   passages:
     - "{food_check}"
@@ -174,7 +179,7 @@
   topic: how long flares last
   quick_reply: How long will it last?
   patterns:
-    - how (?:much )?long(?:er)?|(?:will|does) (?:it|this|the \w+) (?:ever )?(?:end|stop|pass|last|go away|ease|get better)
+    - how (?:much )?long(?:er)?|(?:will|does) (?:it|this|the \w+) (?:ever )?(?:end|stop|pass|last|go away|ease|get better|be (?:gone|over|better))|(?:when )?will i (?:ever )?(?:feel|be|get) better
   passages:
     - >-
       I can’t say for certain. Many flares ease within hours, and some take a few days. If this one

@@ -3,7 +3,7 @@
   topic: urgency
   quick_reply: Help with urgency
   patterns:
-    - (?:need to|have to|gotta) (?:go|poo|poop)(?! (?:to|out|home))
+    - (?:need to|have to|gotta) (?:go|poo|poop)(?! (?:to|out|home))|busting
   tip: Check where the nearest toilet is, so it’s one less worry.
   shortcuts: [toilets]
   follow_ups: [away_from_home, anxious]
@@ -43,6 +43,8 @@
 - id: constipation
   topic: constipation
   quick_reply: Help with constipation
+  patterns:
+    - (?:feels?|it's) stuck|nothing (?:for|in) \w+ days
   tip: Have a warm drink, then move about gently.
   follow_ups: [drink, movement]
   passages:
@@ -58,7 +60,7 @@
   topic: the pain
   quick_reply: Help with the pain
   patterns:
-    - killing me
+    - killing me|ow+|ouch|throbbing|i'm dying
   tip: Hold something warm against your belly.
   shortcuts: [meditation]
   follow_ups: [medicines, duration]
@@ -74,6 +76,8 @@
 - id: bloating
   topic: bloating
   quick_reply: Help with bloating
+  patterns:
+    - (?:so|too|really) (?:full|tight)
   tip: Take a slow five-minute walk, if you can.
   follow_ups: [food, duration]
   passages:
@@ -118,7 +122,7 @@
   is_negatable: true
   topic: tiredness
   patterns:
-    - tired|exhausted|drained|fatigued?|knackered|shattered|wiped out|worn out|weak|no energy
+    - tired|sleepy|wrecked|zonked|buggered|exhausted|drained|fatigued?|knackered|shattered|wiped out|worn out|weak|no energy
   shortcuts: [meditation]
   passages:
     - Flares take a lot out of you. Lie down for twenty minutes if you can, with water in reach.
