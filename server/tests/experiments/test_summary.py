@@ -109,3 +109,17 @@ def test_summary_agrees_with_the_verdict(severities, non_adherent_days):
     assert ("points to garlic" in summary) == (verdict == "trigger")
     assert ("a normal portion of garlic" in summary) == (verdict == "tolerated")
     assert not re.search("intoleran|allerg|diagnos", summary)
+
+
+def test_severe_reaction_advises_a_clinician_before_a_repeat():
+    assert "talk to a clinician before you test it again" in build_summary([2, 2, 2, 9, 2, 1, 1])
+
+
+def test_four_days_with_no_stool_advise_a_clinician():
+    summary = build_summary([2] * 7, stool_forms=[4, 4, 4, None, None, None, None])
+
+    assert "worth mentioning to a clinician" in summary
+
+
+def test_non_adherent_reintroduction_qualifies_a_tolerated_food():
+    assert "garlic may be fine" in build_summary([2] * 7, non_adherent_days=[4])

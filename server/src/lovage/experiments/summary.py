@@ -17,6 +17,8 @@ from lovage.experiments.wording import format_days, format_food
 
 # From this baseline upwards, the scale leaves little room for a rise.
 HIGH_BASELINE_SEVERITY = 6
+SEVERE_SEVERITY = 8
+MIN_NO_STOOL_DAY_COUNT = 4
 
 
 def interpret_trigger(week: WeekLogs) -> str:
@@ -38,6 +40,11 @@ def interpret_tolerated(week: WeekLogs, means: PeriodMeans) -> str:
         return (
             f"{finding} made little difference, but strong symptoms can hide a reaction. "
             "Try again in a calmer week, and talk to a clinician if they stay this strong."
+        )
+    if any(get_phase(day) == "reintroduce" for day in list_non_adherent_days(week.check_ins)):
+        return (
+            f"{finding} may be fine. A day for eating it didn't go to plan, "
+            "so a repeat would make it surer."
         )
     is_mild = means.baseline <= symptom_facts.MAX_MILD_SEVERITY
     if not is_mild and any(get_phase(day) == "eliminate" for day in uncertain_days):
@@ -76,6 +83,19 @@ def interpret_verdict(week: WeekLogs, means: PeriodMeans, verdict: Verdict) -> s
             return interpret_unclear(week, means)
 
 
+def advise_clinician(week: WeekLogs, means: PeriodMeans) -> str:
+    """Return a caution after a severe reaction or several days with no stool, or ""."""
+    has_severe_day = any(
+        day.severity >= SEVERE_SEVERITY and get_phase(day.day_index) != "eliminate"
+        for day in week.check_ins
+    )
+    if has_severe_day and means.baseline < HIGH_BASELINE_SEVERITY:
+        return "After symptoms that strong, talk to a clinician before you test it again."
+    if sum(day.stool_form is None for day in week.check_ins) >= MIN_NO_STOOL_DAY_COUNT:
+        return "That many days without a bowel movement is worth mentioning to a clinician."
+    return ""
+
+
 def describe_inconclusive_week(week: WeekLogs) -> str:
     # The experiment ended with the second missed day, so the later ones were not missed.
     missed_days = list_missed_days(week.check_ins, DAY_COUNT + 1)[: MAX_MISSED_DAY_COUNT + 1]
@@ -106,7 +126,7 @@ def compose_summary(week: WeekLogs, verdict: Verdict | None) -> str:
             confounder_facts.describe_adherence(week),
             confounder_facts.describe_missed_day(week),
         ],
-        [interpret_verdict(week, means, verdict)],
+        [interpret_verdict(week, means, verdict), advise_clinician(week, means)],
     ]
     return "\n\n".join(
         " ".join(filter(None, sentences)) for sentences in paragraphs if any(sentences)
