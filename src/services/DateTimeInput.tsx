@@ -16,8 +16,9 @@ export interface DateTimeInputProps {
   maximumDate?: LocalDate;
 }
 
-// A date on which no zone changes its clocks, so that every time of day exists.
-const REFERENCE_DATE = '2001-01-01';
+// No zone changes its clocks on this day, so every time of day exists. The year is the current one
+// because Hermes, unlike the picker, applies a zone's present standard offset to every year.
+const REFERENCE_DATE = `${new Date().getFullYear()}-07-15`;
 
 export function NativeDateTimeInput(props: DateTimeInputProps) {
   const { label, mode, value, onChange, minimumDate, maximumDate } = props;

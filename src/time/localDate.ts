@@ -1,5 +1,7 @@
 import { addDays, differenceInCalendarDays, format, parseISO } from 'date-fns';
 
+import { readChangedWallClockMs } from './timeZone';
+
 /** A calendar date as `YYYY-MM-DD`. These sort and compare as strings. */
 export type LocalDate = string;
 /** A wall-clock time as `HH:mm`. */
@@ -10,8 +12,19 @@ export const HOUR_MS = 60 * MINUTE_MS;
 
 /** Returns the device's UTC offset at `time`, positive east of Greenwich. */
 export function getUtcOffsetMinutes(time: Date): number {
+  const wallClockMs = readChangedWallClockMs(time);
   // Subtracting from 0 avoids -0 in UTC.
-  return 0 - time.getTimezoneOffset();
+  if (wallClockMs === null) return 0 - time.getTimezoneOffset();
+  return wallClockMs / MINUTE_MS - Math.floor(time.getTime() / MINUTE_MS);
+}
+
+/** A wall-clock time that a clock change skips or repeats takes the offset before the change. */
+function findUtcOffsetMinutes(wallClockMs: number): number {
+  const earlierOffset = getUtcOffsetMinutes(new Date(wallClockMs - 24 * HOUR_MS));
+  const laterOffset = getUtcOffsetMinutes(new Date(wallClockMs + 24 * HOUR_MS));
+  const isInEffect = (offset: number) =>
+    getUtcOffsetMinutes(new Date(wallClockMs - offset * MINUTE_MS)) === offset;
+  return [earlierOffset, laterOffset].find(isInEffect) ?? earlierOffset;
 }
 
 /** Returns a Date whose UTC fields are the wall-clock time at `utcOffsetMinutes`. */
@@ -36,8 +49,17 @@ export function combineDateAndTime(
   timeOfDay: TimeOfDay,
   utcOffsetMinutes?: number,
 ): Date {
-  if (utcOffsetMinutes === undefined) return parseISO(`${date}T${timeOfDay}`);
-  return new Date(Date.parse(`${date}T${timeOfDay}:00Z`) - utcOffsetMinutes * MINUTE_MS);
+  const wallClockMs = Date.parse(`${date}T${timeOfDay}:00Z`);
+  const offsetMinutes = utcOffsetMinutes ?? findUtcOffsetMinutes(wallClockMs);
+  return new Date(wallClockMs - offsetMinutes * MINUTE_MS);
+}
+
+/** Returns `time` in ISO 8601 with the device's offset, such as `2027-01-08T09:30:00+05:30`. */
+export function formatLocalTimestamp(time: Date): string {
+  const offsetMinutes = getUtcOffsetMinutes(time);
+  const wallClock = shiftToWallClock(time, offsetMinutes).toISOString().slice(0, 19);
+  const offset = getTimeOfDay(new Date(0), Math.abs(offsetMinutes));
+  return `${wallClock}${offsetMinutes < 0 ? '-' : '+'}${offset}`;
 }
 
 export function addCalendarDays(date: LocalDate, dayCount: number): LocalDate {

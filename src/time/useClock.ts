@@ -3,18 +3,23 @@ import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import { getLocalDate, type LocalDate, MINUTE_MS } from './localDate';
+import { refreshTimeZone } from './timeZone';
 
 function subscribeToClock(onTick: () => void): () => void {
   let timer: ReturnType<typeof setTimeout>;
+  function handleTick() {
+    refreshTimeZone();
+    onTick();
+  }
   function scheduleTick() {
     const delayMs = MINUTE_MS - (Date.now() % MINUTE_MS);
     timer = setTimeout(() => {
       scheduleTick();
-      onTick();
+      handleTick();
     }, delayMs);
   }
   scheduleTick();
-  const subscription = AppState.addEventListener('change', onTick);
+  const subscription = AppState.addEventListener('change', handleTick);
   return () => {
     clearTimeout(timer);
     subscription.remove();

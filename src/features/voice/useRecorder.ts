@@ -1,9 +1,9 @@
-import { formatISO } from 'date-fns';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { useServices } from '@/services';
 import type { SpeechFailure, SpeechSession } from '@/services/speech';
+import { formatLocalTimestamp } from '@/time/localDate';
 
 export const MAX_DURATION_SECONDS = 60;
 export const LEVEL_COUNT = 24;
@@ -52,7 +52,7 @@ export function useRecorder(onEnd: (recording: Recording) => void) {
         sessionRef.current = null;
         setState({ ...IDLE_STATE, transcript });
         const stopReason = stopReasonRef.current ?? failure;
-        onEnd({ transcript, recordedAt: formatISO(new Date()), stopReason });
+        onEnd({ transcript, recordedAt: formatLocalTimestamp(new Date()), stopReason });
       },
     });
   }
