@@ -5,6 +5,7 @@ from pathlib import Path
 from typing import Any
 
 from apiflask import APIFlask
+from flask import Response
 from flask_mail import Mail
 from flask_migrate import Migrate
 from werkzeug.middleware.proxy_fix import ProxyFix
@@ -48,6 +49,12 @@ def build_config(settings: Settings) -> dict[str, Any]:
     }
 
 
+def forbid_caching(response: Response) -> Response:
+    """Default to `no-store`: a phone's HTTP cache keeps responses on disk after a sign-out."""
+    response.headers.setdefault("Cache-Control", "no-store")
+    return response
+
+
 def create_app(
     settings: Settings,
     *,
@@ -73,6 +80,7 @@ def create_app(
     configure_live_updates(app)
     configure_openapi(app)
     register_error_handlers(app)
+    app.after_request(forbid_caching)
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)
     return app

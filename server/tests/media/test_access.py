@@ -51,3 +51,7 @@ def test_another_user_cannot_reference_a_key(other_user, media_key, collection, 
     response = other_user.put_record(collection, **{field: media_key})
 
     assert (response.status_code, response.json["code"]) == (404, "media_not_found")
+
+
+def test_download_forbids_http_caching(user, media_key):
+    assert user.get(f"/media/{media_key}").cache_control.no_store

@@ -60,3 +60,7 @@ def test_sync_cursor_passes_revision_of_ignored_write(user):
     user.put_record("meals", meal["id"], updatedAt=meal["updatedAt"])
 
     assert user.get("/sync").json["cursor"] == 2
+
+
+def test_sync_forbids_http_caching(user):
+    assert user.get("/sync").cache_control.no_store

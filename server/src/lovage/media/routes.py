@@ -54,4 +54,5 @@ def download_media(key: str) -> Response:
     media_file = get_media_file(get_current_user().id, key)
     response = send_file(get_media_path(media_file), mimetype=media_file.content_type)
     response.cache_control.private = True
+    response.cache_control.no_store = True
     return response
