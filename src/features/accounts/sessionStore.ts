@@ -1,4 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
+import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand';
 
 import { type ApiError, configureClient, defaultClient } from '@/api';
@@ -32,6 +33,21 @@ export function createSessionStore(
   queryClient: QueryClient,
 ): StoreApi<SessionState> {
   const { apiUrl, secureStore } = services;
+  // Stops a session from opening the files that the previous one is still erasing.
+  const storageMutex = new Mutex();
+
+  async function closeSession(userData: UserData, endReason: EndReason) {
+    try {
+      await userData.close();
+      if (endReason !== 'expired') await eraseUserData(services, userData.session.user.id);
+    } finally {
+      // The token goes last: if the app ends midway, it must not look signed out yet hold a journal.
+      await Promise.all([
+        secureStore.deleteItem(SESSION_KEY),
+        services.reminders.replaceReminders([]),
+      ]);
+    }
+  }
 
   return createStore<SessionState>((set, get) => {
     async function openSession(session: UserSession) {
@@ -61,10 +77,11 @@ export function createSessionStore(
         set({ isRestored: true });
       },
 
-      async startSession(session) {
-        await secureStore.setItem(SESSION_KEY, JSON.stringify(session));
-        await openSession(session);
-      },
+      startSession: (session) =>
+        storageMutex.runExclusive(async () => {
+          await secureStore.setItem(SESSION_KEY, JSON.stringify(session));
+          await openSession(session);
+        }),
 
       async endSession(endReason) {
         const { userData } = get();
@@ -73,10 +90,7 @@ export function createSessionStore(
         configureClient(defaultClient, { baseUrl: apiUrl });
         hideToast();
         closeDialog();
-        await secureStore.deleteItem(SESSION_KEY);
-        await userData.close();
-        if (endReason !== 'expired') await eraseUserData(services, userData.session.user.id);
-        await services.reminders.replaceReminders([]);
+        await storageMutex.runExclusive(() => closeSession(userData, endReason));
       },
     };
   });
