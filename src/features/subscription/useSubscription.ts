@@ -1,4 +1,5 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 
 import type { Entitlement } from '@/api';
 import { showToast } from '@/design-system';
@@ -31,7 +32,13 @@ export function useSubscription(): Subscription {
     staleTimeMs: ENTITLEMENT_STALE_TIME_MS,
   });
   const isActive = useClock((now) => hasAccess(query.data, now));
-  const isRenewingCache = !!query.data?.active && query.isFetching && !query.error;
+  // An expired cache is checked before it locks, or a subscriber would see the paywall flash.
+  const isRenewingCache = !!query.data?.active && !isActive && !query.error;
+  const renewCache = useEffectEvent(query.refetch);
+  useEffect(() => {
+    if (isRenewingCache) renewCache();
+  }, [isRenewingCache]);
+
   const inactiveStatus = query.isLoading || isRenewingCache ? 'loading' : 'locked';
   return {
     status: isActive ? 'active' : inactiveStatus,

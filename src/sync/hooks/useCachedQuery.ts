@@ -1,10 +1,12 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { NetworkError } from '@/api';
+import { ApiError, NetworkError } from '@/api';
 import { readValue, writeValue } from '@/database/keyValues';
 
 import { useIsOnline } from './useIsOnline';
 import { useUserData } from './useUserData';
+
+const RETRY_INTERVAL_MS = 30_000;
 
 interface CacheEntry<Data> {
   data: Data;
@@ -30,6 +32,10 @@ export interface CachedQuery<Data> {
   error: Error | null;
   refetch: () => void;
   storeData: (data: Data) => Promise<void>;
+}
+
+function isTemporary(error: Error | null): boolean {
+  return error instanceof NetworkError || (error instanceof ApiError && error.status >= 500);
 }
 
 /** Shows the last response from the local database at once, and refreshes it from the server. */
@@ -62,6 +68,8 @@ export function useCachedQuery<Data>(options: CachedQueryOptions<Data>): CachedQ
     staleTime: staleTimeMs,
     // Otherwise each component that mounts after a failure would return all of them to loading.
     retryOnMount: false,
+    // A weak signal or a server restart ends without a reconnection event.
+    refetchInterval: ({ state }) => isOnline && isTemporary(state.error) && RETRY_INTERVAL_MS,
   });
 
   return {
@@ -71,7 +79,7 @@ export function useCachedQuery<Data>(options: CachedQueryOptions<Data>): CachedQ
     isFetching: refreshQuery.isFetching,
     isOffline: !isOnline || refreshQuery.error instanceof NetworkError,
     error: refreshQuery.error,
-    refetch: () => void refreshQuery.refetch(),
+    refetch: () => void refreshQuery.refetch({ cancelRefetch: false }),
     storeData,
   };
 }
