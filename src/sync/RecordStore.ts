@@ -11,7 +11,7 @@ import {
   type Records,
 } from './collections';
 import { writeLocalEdit } from './localEdits';
-import { dequeueMutation, enqueueMutation, findQueueItem } from './queueTable';
+import { dequeueMutation, enqueueMutation, findQueueItem, type QueueItem } from './queueTable';
 import { readVersion, type RecordFilter, selectDates, selectRecords } from './recordTable';
 import type { SyncContext } from './syncContext';
 
@@ -21,7 +21,22 @@ export interface SaveOptions {
 }
 
 /** A deleted record and its descendants, parents first. */
-export type DeletedRecords = { collection: CollectionName; record: Records[CollectionName] }[];
+export type DeletedRecords = {
+  collection: CollectionName;
+  record: Records[CollectionName];
+  /** The record's unsent file, which stays on disk until the next launch. */
+  upload?: QueueItem;
+}[];
+
+async function dequeueUpload(
+  sql: SqlRunner,
+  collection: CollectionName,
+  recordId: string,
+): Promise<QueueItem | undefined> {
+  const upload = await findQueueItem(sql, { kind: 'upload', collection, recordId });
+  if (upload) await dequeueMutation(sql, upload);
+  return upload;
+}
 
 async function listWithDescendants(
   sql: SqlRunner,
@@ -85,9 +100,8 @@ export class RecordStore {
         if (record) fields = { ...draft, [attachment.keyField]: record[attachment.keyField] };
       } else if (attachment) {
         fields = { ...draft, [attachment.keyField]: null };
+        await dequeueUpload(sql, collection, id);
         const uploadKey = { kind: 'upload', collection, recordId: id } as const;
-        const previousUpload = await findQueueItem(sql, uploadKey);
-        if (previousUpload) await dequeueMutation(sql, previousUpload);
         if (attachmentUri) await enqueueMutation(sql, uploadKey, uploadId, null);
       }
       await writeLocalEdit(context, sql, { collection, id, fields });
@@ -104,6 +118,7 @@ export class RecordStore {
       for (const entry of entries) {
         const edit = { collection: entry.collection, id: entry.record.id, fields: null };
         await writeLocalEdit(this.context, sql, edit);
+        entry.upload = await dequeueUpload(sql, entry.collection, entry.record.id);
       }
       return entries;
     });
@@ -113,8 +128,9 @@ export class RecordStore {
 
   async restoreRecords(deleted: DeletedRecords): Promise<void> {
     await this.context.database.runTransaction(async (sql) => {
-      for (const { collection, record } of deleted) {
+      for (const { collection, record, upload } of deleted) {
         await writeLocalEdit(this.context, sql, { collection, id: record.id, fields: record });
+        if (upload) await enqueueMutation(sql, upload, upload.mutationId, null);
       }
     });
     await this.onEdit(deleted.map((entry) => entry.collection));

@@ -158,6 +158,17 @@ describe('a photo', () => {
     expect(await app.loadAttachmentUri('meals', { id })).toBe(PHOTO_URI);
   });
 
+  it('comes back with its meal when a deletion is undone before the upload', async () => {
+    respondWithStatus('/media', 503);
+    const id = await saveRecord('meals', {}, { attachmentUri: PHOTO_URI });
+    const deleted = await app.records.deleteRecord('meals', id);
+    await waitForQueue((items) => items.length === 0);
+
+    await app.records.restoreRecords(deleted);
+
+    expect(await app.loadAttachmentUri('meals', { id })).toBe(PHOTO_URI);
+  });
+
   it('keeps its key when a draft from before the upload is saved', async () => {
     const id = await saveRecord('meals', {}, { attachmentUri: PHOTO_URI });
     await waitForQueue((items) => items.length === 0);
