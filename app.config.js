@@ -35,7 +35,7 @@ module.exports = {
     ],
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-localization',
     'expo-sqlite',
     '@react-native-community/datetimepicker',

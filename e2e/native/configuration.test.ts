@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { before, test } from 'node:test';
 
@@ -77,4 +77,17 @@ test('acceptance 11: Android has a media playback service', () => {
   );
 
   assert.deepEqual(serviceTypes, ['mediaPlayback']);
+});
+
+test("Gradle finds Notifee's library from the app's project directory", () => {
+  const properties = readFileSync(join(directory, 'android/gradle.properties'), 'utf8');
+  const [{ url }] = JSON.parse(properties.match(/^android\.extraMavenRepos=(.*)$/m)[1]);
+
+  assert.ok(existsSync(join(directory, 'android/app', url, 'app/notifee/core/maven-metadata.xml')));
+});
+
+test("Android has the resource that is the reminders' small icon", () => {
+  const names = readdirSync(join(directory, 'android/app/src/main/res/mipmap-xxhdpi'));
+
+  assert.ok(names.includes('ic_launcher_monochrome.webp'));
 });
