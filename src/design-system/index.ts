@@ -21,6 +21,7 @@ export { SegmentedControl } from './components/SegmentedControl';
 export { Selectable } from './components/Selectable';
 export { SelectCard } from './components/SelectCard';
 export { Sheet, SheetInputContext, useSheetAppearance } from './components/Sheet';
+export { SheetProvider } from './components/SheetLayer';
 export { ListSkeleton, Skeleton } from './components/Skeleton';
 export { FailureMessage, StateMessage } from './components/StateMessage';
 export { Intro, StepScreen } from './components/StepScreen';

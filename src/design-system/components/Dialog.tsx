@@ -1,4 +1,4 @@
-import { Modal, ScrollView, View } from 'react-native';
+import { Keyboard, Modal, ScrollView, View } from 'react-native';
 import { create } from 'zustand';
 
 import { radius, spacing } from '../tokens/metrics';
@@ -21,6 +21,9 @@ const useDialogStore = create<{
 
 /** Asks a yes-or-no question, and resolves with the answer. */
 export function confirmAction(question: Question): Promise<boolean> {
+  // The keyboard would cover the dialog's buttons.
+  Keyboard.dismiss();
+  closeDialog();
   return new Promise((resolve) => useDialogStore.setState({ dialog: { ...question, resolve } }));
 }
 

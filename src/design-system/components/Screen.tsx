@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '../tokens/metrics';
+import { useFocusedFieldScroll } from '../useFocusedFieldScroll';
 import { createStyles } from '../useTheme';
 import { IconButton } from './Button';
 import { Column } from './Layout';
@@ -72,12 +73,19 @@ export function Screen({
 }: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const scrollProps = useFocusedFieldScroll();
   const bottomPadding = { paddingBottom: Math.max(insets.bottom, spacing.lg) };
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingTop: insets.top }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard may cover the padding that clears the home bar.
+      keyboardVerticalOffset={footer ? spacing.sm - bottomPadding.paddingBottom : 0}
+      style={[styles.page, { paddingTop: insets.top }]}
+    >
       {header ?? <Header {...headerProps} />}
       {isScrollable ? (
         <ScrollView
+          {...scrollProps}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, !footer && bottomPadding]}
         >

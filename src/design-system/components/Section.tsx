@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import type { ForegroundColor } from '../useTheme';
 import { Column, Row } from './Layout';
@@ -40,6 +41,11 @@ export function Section({ title, detail, detailColor, hint, error, children }: S
 }
 
 export function FieldError({ message }: { message?: string }) {
+  useEffect(() => {
+    // iOS has no live regions.
+    if (message && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   if (!message) return null;
   return (
     <Text role="alert" aria-live="polite" variant="captionStrong" color="high">

@@ -6,6 +6,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import {
   createContext,
+  type PropsWithChildren,
   type ReactNode,
   use,
   useCallback,
@@ -13,16 +14,26 @@ import {
   useRef,
   useState,
 } from 'react';
-import { Keyboard, TextInput, View, type ViewProps } from 'react-native';
+import {
+  Dimensions,
+  Keyboard,
+  Pressable,
+  StyleSheet,
+  TextInput,
+  View,
+  type ViewProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, spacing } from '../tokens/metrics';
 import { useBackButton } from '../useBackButton';
+import { useFocusedFieldScroll } from '../useFocusedFieldScroll';
 import { createStyles } from '../useTheme';
 import { Artwork } from './Artwork';
 import { IconButton } from './Button';
 import { confirmDiscard } from './Dialog';
 import { Row } from './Layout';
+import { SheetLayer, useSheetId } from './SheetLayer';
 import { Text } from './Text';
 import { type TextInputComponent, TextInputContext } from './TextField';
 
@@ -58,12 +69,25 @@ export function Sheet(props: SheetProps) {
   const insets = useSafeAreaInsets();
   const sheetInput = use(SheetInputContext);
   const [footerHeight, setFooterHeight] = useState(0);
+  const scrollProps = useFocusedFieldScroll(footerHeight);
+  // The library keeps the sheet on screen while it closes, after this component has unmounted.
+  // `modalRef` is null by then, and `dismissRef` is not.
   const modalRef = useRef<BottomSheetModal>(null);
+  const dismissRef = useRef<() => void>(undefined);
   useEffect(() => {
     Keyboard.dismiss();
+    dismissRef.current = modalRef.current?.dismiss;
     modalRef.current?.present();
     return () => Keyboard.dismiss();
   }, []);
+
+  // The library leaves the sheet where it is when a window resize makes it fill the screen.
+  const windowHeightRef = useRef(Dimensions.get('window').height);
+  function followWindowResize() {
+    const { height } = Dimensions.get('window');
+    if (height !== windowHeightRef.current) modalRef.current?.expand();
+    windowHeightRef.current = height;
+  }
 
   async function requestClose() {
     if (!isDirty || (await confirmDiscard())) onClose();
@@ -83,11 +107,22 @@ export function Sheet(props: SheetProps) {
         appearsOnIndex={0}
         disappearsOnIndex={-1}
         opacity={0.45}
-        pressBehavior={0}
-        onPress={() => requestCloseRef.current()}
-      />
+        pressBehavior="none"
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={() => modalRef.current && requestCloseRef.current()}
+          style={StyleSheet.absoluteFill}
+        />
+      </BottomSheetBackdrop>
     ),
     [],
+  );
+  const sheetId = useSheetId();
+  const renderLayer = useCallback(
+    (layerProps: PropsWithChildren) => <SheetLayer sheetId={sheetId} {...layerProps} />,
+    [sheetId],
   );
 
   return (
@@ -97,11 +132,15 @@ export function Sheet(props: SheetProps) {
       accessible={false}
       stackBehavior="push"
       topInset={insets.top + spacing.sm}
+      containerComponent={renderLayer}
       backdropComponent={renderBackdrop}
       enableContentPanningGesture={isContentDraggable}
       enablePanDownToClose={!isDirty}
       keyboardBlurBehavior="restore"
-      // The library also reports the closing animation that follows an unmount.
+      // The library goes on to open a sheet that unmounted before its first layout.
+      onAnimate={(_fromIndex, toIndex) => {
+        if (toIndex >= 0 && !modalRef.current) dismissRef.current?.();
+      }}
       onDismiss={() => modalRef.current && onClose()}
     >
       <TextInputContext value={sheetInput}>
@@ -110,9 +149,10 @@ export function Sheet(props: SheetProps) {
           aria-modal
           aria-label={title}
           onAccessibilityEscape={requestClose}
+          onLayout={followWindowResize}
           style={styles.body}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <BottomSheetScrollView {...scrollProps} keyboardShouldPersistTaps="handled">
             <View style={[styles.content, { paddingBottom: footerHeight + spacing.sm }]}>
               <Row gap="sm" style={styles.header}>
                 {artwork && <Artwork name={artwork} />}

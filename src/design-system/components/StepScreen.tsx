@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useBackButton } from '../useBackButton';
@@ -40,7 +41,7 @@ export function StepScreen({
   children,
   ...introProps
 }: StepScreenProps) {
-  useBackButton(() => onBack?.(), stepIndex > 0);
+  useBackButton(() => onBack?.(), useIsFocused() && stepIndex > 0);
   const label = `Step ${stepIndex + 1} of ${stepCount}`;
   return (
     <Screen

@@ -1,4 +1,12 @@
-import { type ComponentType, createContext, type ReactNode, type Ref, use, useState } from 'react';
+import {
+  type ComponentType,
+  createContext,
+  type ReactNode,
+  type Ref,
+  startTransition,
+  use,
+  useState,
+} from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { radius, sizes, spacing } from '../tokens/metrics';
@@ -27,6 +35,8 @@ export function TextBox({
   icon,
   trailing,
   error,
+  value,
+  onChangeText,
   onFocus,
   onBlur,
   style,
@@ -36,6 +46,16 @@ export function TextBox({
   const styles = useStyles();
   const theme = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  // A sheet's portal delivers `value` one commit late. The input would be reset to its previous
+  // text meanwhile, which moves the cursor and breaks autocorrection.
+  const [typedText, setTypedText] = useState<string>();
+
+  function changeText(text: string) {
+    setTypedText(text);
+    onChangeText?.(text);
+    startTransition(() => setTypedText(undefined));
+  }
+
   return (
     <View style={[styles.box, isFocused && styles.focusedBox, !!error && styles.invalidBox]}>
       {icon && <Icon name={icon} size="medium" />}
@@ -45,6 +65,8 @@ export function TextBox({
         selectionColor={theme.colors.action}
         keyboardAppearance={theme.scheme}
         maxFontSizeMultiplier={fontScaleLimits.control}
+        value={typedText ?? value}
+        onChangeText={changeText}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
 import { durationsMs, radius, sizes, spacing } from '../tokens/metrics';
+import { useKeyboardHeight } from '../useKeyboardHeight';
 import { createStyles } from '../useTheme';
 import type { Action } from './Button';
 import { Text } from './Text';
@@ -41,6 +42,7 @@ export function useToastOffset(offset: number): void {
 export function ToastHost() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
   const toast = useToastStore((state) => state.toast);
   const { offset } = useOffsetStore();
   useEffect(() => {
@@ -51,14 +53,12 @@ export function ToastHost() {
 
   if (!toast) return null;
   const { message, action } = toast;
+  const bottom = insets.bottom + Math.max(offset, keyboardHeight) + BOTTOM_OFFSET;
   return (
     <Animated.View
       role="status"
       entering={FadeIn.duration(durationsMs.transition)}
-      style={[
-        styles.toast,
-        { bottom: insets.bottom + offset + BOTTOM_OFFSET, pointerEvents: action ? 'auto' : 'none' },
-      ]}
+      style={[styles.toast, { bottom, pointerEvents: action ? 'auto' : 'none' }]}
     >
       <Text variant="label" color="page" scaleLimit="control" isFlexible numberOfLines={3}>
         {message}

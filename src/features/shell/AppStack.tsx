@@ -7,6 +7,8 @@ import { useTheme } from '@/design-system';
 export function AppStack({ children }: { children?: ReactNode }) {
   const screenOptions = {
     headerShown: false,
+    // Since iOS 26 a swipe anywhere goes back by default, which competes with sliders.
+    fullScreenGestureEnabled: false,
     contentStyle: { backgroundColor: useTheme().colors.page },
     animation: useReducedMotion() ? 'fade' : 'default',
   } as const;

@@ -1,6 +1,4 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-
-import { SheetInputContext } from '@/design-system';
+import { SheetInputContext, SheetProvider } from '@/design-system';
 import { useSession } from '@/features/accounts';
 import { MeditationsProvider, MiniPlayerLayout } from '@/features/meditations';
 import { OnboardingScreen } from '@/features/onboarding';
@@ -41,9 +39,9 @@ export function SignedInLayout() {
   return (
     <UserDataContext value={userData}>
       <SheetInputContext value={{ Input: SheetTextInput }}>
-        <BottomSheetModalProvider>
+        <SheetProvider>
           <SignedInContent />
-        </BottomSheetModalProvider>
+        </SheetProvider>
       </SheetInputContext>
     </UserDataContext>
   );
