@@ -1,3 +1,5 @@
+import { Mutex } from 'async-mutex';
+
 import { type Client, uploadMedia } from '@/api';
 import type { DownloadOptions, FileService } from '@/services/files';
 
@@ -10,6 +12,9 @@ export interface MediaAccess {
 
 /** A directory of local copies of the server's media, each named `<key>.<extension>`. */
 export class MediaFiles {
+  // Two downloads of one key would write to the same partial file.
+  private readonly downloadMutexes: Record<string, Mutex> = {};
+
   constructor(
     private readonly directoryPath: string,
     private readonly access: MediaAccess,
@@ -37,16 +42,19 @@ export class MediaFiles {
   }
 
   /** Returns the URI of the local copy, which is downloaded first if it is missing. */
-  async loadUri(
+  loadUri(
     key: string,
     extension: string,
     options?: Omit<DownloadOptions, 'headers'>,
   ): Promise<string> {
-    const localUri = await this.findUri(key, extension);
-    if (localUri) return localUri;
-    const { uri, headers } = this.getRemoteSource(key);
-    const path = this.getPath(key, extension);
-    return this.access.files.downloadFile(uri, path, { ...options, headers });
+    const mutex = (this.downloadMutexes[key] ??= new Mutex());
+    return mutex.runExclusive(async () => {
+      const localUri = await this.findUri(key, extension);
+      if (localUri) return localUri;
+      const { uri, headers } = this.getRemoteSource(key);
+      const path = this.getPath(key, extension);
+      return this.access.files.downloadFile(uri, path, { ...options, headers });
+    });
   }
 
   /** Sends the file at `uri` to the server, and returns its key. */

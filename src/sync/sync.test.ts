@@ -169,6 +169,15 @@ describe('a photo', () => {
     expect(await app.loadAttachmentUri('meals', { id })).toBe(PHOTO_URI);
   });
 
+  it('is downloaded once for two concurrent readers', async () => {
+    const downloadPhoto = jest.fn(() => HttpResponse.text('photo'));
+    mockServer.use(http.get(`${API_URL}/media/key`, downloadPhoto));
+
+    await Promise.all([1, 2].map(() => app.attachments.loadUri('key', 'jpg')));
+
+    expect(downloadPhoto).toHaveBeenCalledTimes(1);
+  });
+
   it('keeps its key when a draft from before the upload is saved', async () => {
     const id = await saveRecord('meals', {}, { attachmentUri: PHOTO_URI });
     await waitForQueue((items) => items.length === 0);
