@@ -11,5 +11,6 @@ export function createFakePhotos(settings: FakeSettingsStore): PhotoService {
         ? { outcome: 'denied' }
         : { outcome: 'picked', uri: settings.getState().photoUri };
     },
+    deleteCachedPhotos: async () => undefined,
   };
 }

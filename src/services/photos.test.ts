@@ -1,3 +1,4 @@
+import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
@@ -33,4 +34,13 @@ it('reports a cancelled gallery', async () => {
   ImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
 
   expect(await nativePhotos.pickPhoto('gallery')).toEqual({ outcome: 'cancelled' });
+});
+
+it("deletes the picker's copy of a photo from the cache", async () => {
+  const file = new File(Paths.cache, 'ImagePicker/original.jpg');
+  file.create({ intermediates: true });
+
+  await nativePhotos.deleteCachedPhotos();
+
+  expect(file.exists).toBe(false);
 });

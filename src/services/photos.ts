@@ -1,9 +1,12 @@
+import { Directory, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
 const MAX_EDGE_PIXELS = 1600;
 // At 1600 px, a JPEG of this quality is far below the server's 10 MB limit.
 const JPEG_QUALITY = 0.85;
+// Where expo-camera, expo-image-picker and expo-image-manipulator write their output.
+const CACHE_DIRECTORY_NAMES = ['Camera', 'ImagePicker', 'ImageManipulator'];
 
 export type PhotoSource = 'camera' | 'gallery';
 
@@ -13,6 +16,8 @@ export type PhotoResult =
 export interface PhotoService {
   /** Opens the system's camera or gallery, and returns a JPEG of at most 1600 px. */
   pickPhoto(source: PhotoSource): Promise<PhotoResult>;
+  /** Deletes the temporary copies of every photo that was taken or picked. */
+  deleteCachedPhotos(): Promise<void>;
 }
 
 export async function downscalePhoto(uri: string): Promise<string> {
@@ -36,5 +41,11 @@ export const nativePhotos: PhotoService = {
     const asset = (await launchPicker({ mediaTypes: 'images' })).assets?.[0];
     if (!asset) return { outcome: 'cancelled' };
     return { outcome: 'picked', uri: await downscalePhoto(asset.uri) };
+  },
+  async deleteCachedPhotos() {
+    for (const name of CACHE_DIRECTORY_NAMES) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
+    }
   },
 };

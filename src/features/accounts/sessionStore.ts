@@ -44,6 +44,7 @@ export function createSessionStore(
       // The token goes last: if the app ends midway, it must not look signed out yet hold a journal.
       await Promise.all([
         secureStore.deleteItem(SESSION_KEY),
+        services.photos.deleteCachedPhotos(),
         services.reminders.replaceReminders([]),
       ]);
     }
