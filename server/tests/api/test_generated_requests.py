@@ -23,3 +23,5 @@ def test_generated_request_gives_no_server_error(app, subscriber, operation):
         assert response.status_code < 500, response.text
 
     check_case()
+    # A pull validates every record that the requests stored.
+    assert subscriber.get("/sync").status_code < 500
