@@ -3,9 +3,6 @@ from datetime import timedelta
 import pytest
 import time_machine
 
-from lovage.entitlements.access import require_subscription
-from tests.api_user import sign_in
-
 
 def run_command(app, *args):
     return app.test_cli_runner().invoke(args=["entitlements", *args], catch_exceptions=False)
@@ -13,13 +10,6 @@ def run_command(app, *args):
 
 def is_active(user):
     return user.get("/entitlement").json["active"]
-
-
-@pytest.fixture
-def gated_app(create_app_variant):
-    app = create_app_variant()
-    app.add_url_rule("/gated", view_func=require_subscription(lambda: {}))
-    return app
 
 
 def test_new_account_has_no_entitlement(user):
@@ -69,13 +59,13 @@ def test_command_names_unknown_email(app, command):
     assert "no account has email 'nobody@example.com'" in result.output
 
 
-def test_gate_admits_subscriber(gated_app, subscriber):
-    assert sign_in(gated_app, subscriber.email).get("/gated").status_code == 200
+def test_gate_admits_subscriber(subscriber):
+    assert subscriber.get("/meditations").status_code == 200
 
 
-def test_gate_refuses_lapsed_subscriber(gated_app, subscriber):
-    run_command(gated_app, "revoke", subscriber.email)
+def test_gate_refuses_lapsed_subscriber(app, subscriber):
+    run_command(app, "revoke", subscriber.email)
 
-    response = sign_in(gated_app, subscriber.email).get("/gated")
+    response = subscriber.get("/meditations")
 
     assert (response.status_code, response.json["code"]) == (403, "subscription_required")

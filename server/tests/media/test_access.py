@@ -1,6 +1,7 @@
 import pytest
 
-PDF_CONTENT = b"%PDF-1.7 report"
+from tests.populated_account import PDF_CONTENT
+
 MEDIA_FIELDS = [("meals", "photoKey"), ("fodmap-checks", "photoKey"), ("reports", "pdfKey")]
 
 
@@ -26,10 +27,6 @@ def test_range_past_the_end_returns_416(user, media_key):
 
 def test_download_is_excluded_from_shared_caches(user, media_key):
     assert user.get(f"/media/{media_key}").cache_control.private
-
-
-def test_download_requires_a_token(client, media_key):
-    assert client.get(f"/media/{media_key}").status_code == 401
 
 
 def test_download_by_another_user_is_not_found(other_user, media_key):

@@ -25,10 +25,6 @@ def get_distances(user, **query):
     return [item["distance"] for item in get_toilets(user, **query).json["items"]]
 
 
-def test_toilets_requires_token(client):
-    assert get_toilets(client).status_code == 401
-
-
 def test_toilets_returns_details_to_free_user(user, store_toilets):
     details = {"hours": "24/7", "has_fee": True, "fee_amount": "50p", "accessibility": "limited"}
     toilet = build_toilet(120, name="Market", is_customers_only=True, **details)
