@@ -90,13 +90,20 @@ class DemoHistory:
             evidence=evidence,
         )
 
-    def add_experiment(self, trigger_id: UUID, start_date: date, severities: list[int]) -> None:
+    def add_experiment(
+        self,
+        trigger_id: UUID,
+        start_date: date,
+        severities: list[int],
+        added_to_playbook_at: datetime | None = None,
+    ) -> None:
         experiment_id = put_demo_record(
             EXPERIMENTS,
             self.user_id,
             trigger_id=trigger_id,
             start_date=start_date,
             time_zone=self.zone.key,
+            added_to_playbook_at=added_to_playbook_at,
         )
         for day_index, severity in enumerate(severities, start=1):
             put_demo_record(
@@ -122,7 +129,12 @@ class DemoHistory:
             self.add_flare(self.choose_time(day, 19.5), 5)
 
         garlic_id = self.add_trigger("garlic", "fructans", "confirmed")
-        self.add_experiment(garlic_id, garlic_days[0], [2, 2, 2, 5, 5, 4, 4])
+        self.add_experiment(
+            garlic_id,
+            garlic_days[0],
+            [2, 2, 2, 5, 5, 4, 4],
+            added_to_playbook_at=self.choose_time(garlic_days[-1], 20),
+        )
         self.add_experiment(
             self.add_trigger("milk", "lactose", "suspected"), milk_days[0], [3, 2, 2]
         )

@@ -20,6 +20,12 @@ def test_subscriber_has_completed_and_active_experiments(app):
     assert sorted(experiment["state"] for experiment in experiments) == ["active", "completed"]
 
 
+def test_completed_experiment_is_added_to_playbook(app):
+    experiments = seed_and_sign_in(app).list_records("experiments")
+
+    assert [item["state"] for item in experiments if item["addedToPlaybookAt"]] == ["completed"]
+
+
 def test_subscriber_history_has_onion_pattern(app):
     findings = seed_and_sign_in(app).post("/analysis/patterns", json={}).json["findings"]
 
