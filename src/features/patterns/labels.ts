@@ -1,5 +1,6 @@
 import type { DelayRange, PatternAnalysis, PatternFinding } from '@/api';
 import { formatCount, type Tone } from '@/design-system';
+import { isPluralLabel } from '@/features/triggers';
 import { formatDate, formatTime } from '@/time/format';
 import { getLocalDate, type LocalDate } from '@/time/localDate';
 
@@ -16,10 +17,8 @@ export const CONFIDENCE_EXPLANATIONS: Record<Confidence, string> = {
   possible: 'This could still be chance. More days of logs, or an experiment, can make it clearer.',
 };
 
-/** A final "s" marks a plural such as "Fructans", except as in "Hummus" and "Watercress". */
 export function formatHeadline(label: string): string {
-  const isPlural = /[^su]s$/.test(label);
-  return `${label} ${isPlural ? 'stand' : 'stands'} out`;
+  return `${label} ${isPluralLabel(label) ? 'stand' : 'stands'} out`;
 }
 
 export function formatDelay({ minHours, maxHours }: DelayRange): string {

@@ -1,2 +1,2 @@
-export { describeTrigger, STATUS_LABELS, STATUS_TONES } from './triggerLabels';
+export { describeTrigger, isPluralLabel, STATUS_LABELS, STATUS_TONES } from './triggerLabels';
 export { buildTriggerDraft, findTrigger, isAvoided, isGroupTrigger } from './triggers';

@@ -41,3 +41,8 @@ export function describeTrigger(index: FoodIndex, name: string): TriggerDescript
     artwork: food?.artwork ?? 'fork-and-knife-with-plate',
   };
 }
+
+/** Returns true for "beans" and "Fructans", but not for "hummus", "watercress" or "GOS". */
+export function isPluralLabel(label: string): boolean {
+  return /[^su]s$/.test(label);
+}
