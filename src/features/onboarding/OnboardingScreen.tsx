@@ -10,7 +10,7 @@ import {
   SwitchRow,
 } from '@/design-system';
 import { useSignOut } from '@/features/accounts';
-import { FODMAP_GROUP_IDS, FODMAP_GROUPS } from '@/features/foods';
+import { FODMAP_GROUP_IDS, FODMAP_GROUPS, useCatalog } from '@/features/foods';
 import { useServices } from '@/services';
 
 import { DisclaimerStep } from './DisclaimerStep';
@@ -81,6 +81,8 @@ function RiskTimeStep({ progress, answers, onChange, onNext }: StepProps) {
 const STEPS = [GroupsStep, FoodsStep, RiskTimeStep, DisclaimerStep];
 
 export function OnboardingScreen() {
+  // Starts the download during the first step, since the second one shows the catalog's artwork.
+  useCatalog();
   const signOut = useSignOut();
   const [stepIndex, setStepIndex] = useState(0);
   const [answers, setAnswers] = useState<OnboardingAnswers>({

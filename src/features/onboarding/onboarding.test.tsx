@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { http } from 'msw';
 
-import { fillField, pressControl, renderApp } from '../../../dev/testing';
+import { API_URL, fillField, pressControl, renderApp } from '../../../dev/testing';
 
 async function answerQuestions() {
   await pressControl(/^Lactose/, 'checkbox');
@@ -40,6 +41,14 @@ it('does not finish until the disclaimer is accepted', async () => {
   await pressControl('Start my journal');
 
   expect(await screen.findByText('Please accept this to continue')).toBeVisible();
+});
+
+it('requests the catalog on the first step', async () => {
+  const onRequest = jest.fn();
+
+  await renderApp({ isOnboarded: false, handlers: [http.get(`${API_URL}/catalog`, onRequest)] });
+
+  await waitFor(() => expect(onRequest).toHaveBeenCalled());
 });
 
 it('waits for the first pull on a second phone instead of starting again', async () => {
