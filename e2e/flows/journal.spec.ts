@@ -81,6 +81,16 @@ test("a meal's photo reaches the server", async ({ phone }) => {
     .toMatchObject([{ photoKey: expect.any(String) }]);
 });
 
+test('a past day that was left open overnight returns to today', async ({ phone, page }) => {
+  await page.clock.install({ time: '2026-10-20T22:00:00Z' });
+  await phone.launchWithAccount({ path: '/?date=2026-10-19' });
+  await phone.expectText("Monday's log");
+
+  await page.clock.fastForward('04:00:00');
+
+  await phone.expectText("Today's log");
+});
+
 test.describe('in London', () => {
   test.use({ timezoneId: 'Europe/London' });
 
