@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
+import type { Meal } from '@/api';
 import {
   Artwork,
   Badge,
@@ -9,6 +10,7 @@ import {
   createStyles,
   Icon,
   radius,
+  Row,
   spacing,
   Text,
   Touchable,
@@ -58,6 +60,19 @@ function SyncBadge({ recordId }: { recordId: string }) {
   return null;
 }
 
+function PhotoIndicator({ meal }: { meal: Meal }) {
+  // `photoKey` is set only once the upload has finished.
+  const isUploadQueued = useSyncState((state) =>
+    state.queueItems.some((item) => item.kind === 'upload' && item.recordId === meal.id),
+  );
+  if (!meal.photoKey && !isUploadQueued) return null;
+  return (
+    <View role="img" aria-label="With a photo">
+      <Icon name="photo-camera" size="small" />
+    </View>
+  );
+}
+
 function LogEntryRow({ entry, onPress }: { entry: LogEntry; onPress: () => void }) {
   const styles = useStyles();
   const deleteLog = useDeleteLog();
@@ -100,9 +115,12 @@ function LogEntryRow({ entry, onPress }: { entry: LogEntry; onPress: () => void 
           )}
         </Column>
         <Column gap="xxs" align="flex-end">
-          <Text variant="caption" color="secondary" scaleLimit="control">
-            {formatTime(entry.timestamp, record.utcOffsetMinutes)}
-          </Text>
+          <Row gap="xs">
+            {collection === 'meals' && <PhotoIndicator meal={record} />}
+            <Text variant="caption" color="secondary" scaleLimit="control">
+              {formatTime(entry.timestamp, record.utcOffsetMinutes)}
+            </Text>
+          </Row>
           <SyncBadge recordId={record.id} />
         </Column>
       </Touchable>

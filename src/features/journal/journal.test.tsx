@@ -177,6 +177,25 @@ describe('log entry', () => {
     await waitFor(() => expect(api.listRecords('stress-entries')).toMatchObject([expected]));
   });
 
+  it('is marked only if it has a photo', async () => {
+    await renderApp({ records: [buildRecord('meals', { photoKey: 'key' }), buildRecord('meals')] });
+
+    expect(await screen.findAllByLabelText('With a photo')).toHaveLength(1);
+  });
+
+  it('is marked while its photo is waiting to be uploaded', async () => {
+    const app = await renderApp();
+    await pressControl('Meal');
+    await fillField('What did you eat?', 'Lunch');
+    await pressControl('Gallery');
+    await screen.findByText('Remove photo');
+
+    app.changeSettings({ isOnline: false });
+    await pressControl('Save meal');
+
+    expect(await screen.findByLabelText('With a photo')).toBeOnTheScreen();
+  });
+
   it('comes back when its deletion is undone', async () => {
     await renderApp({ records: [buildRecord('flares')] });
     await pressControl(/^Flare · 5/);
