@@ -1,4 +1,11 @@
-export { LOG_KINDS, type LogEntry, readLogEntries, useLogEntries } from './logEntries';
+export {
+  LOG_COLLECTIONS,
+  LOG_KINDS,
+  type LogEntry,
+  readLogDates,
+  readLogEntries,
+  useLogEntries,
+} from './logEntries';
 export { LogEntryList } from './LogEntryList';
 export { type LogRequest, LogSheet } from './LogSheet';
 export { FrequentMeals } from './meal/FrequentMeals';

@@ -10,6 +10,8 @@ export type LogEntry = { timestamp: string } & (
 
 export type LogCollection = LogEntry['collection'];
 
+export const LOG_COLLECTIONS = ['meals', 'flares', 'stress-entries'] as const;
+
 export const LOG_KINDS: Record<LogCollection, { label: string; artwork: string }> = {
   meals: { label: 'Meal', artwork: 'fork-and-knife-with-plate' },
   flares: { label: 'Flare', artwork: 'fire' },
@@ -34,10 +36,16 @@ export async function readLogEntries(
   return entries.sort((left, right) => Date.parse(left.timestamp) - Date.parse(right.timestamp));
 }
 
+/** Reads the first `limit` distinct dates that have a log, oldest first. */
+export async function readLogDates(records: RecordStore, limit: number): Promise<LocalDate[]> {
+  const dates = await Promise.all(LOG_COLLECTIONS.map((name) => records.listDates(name, limit)));
+  return [...new Set(dates.flat())].sort().slice(0, limit);
+}
+
 export function useLogEntries(fromDate: LocalDate, toDate: LocalDate): LogEntry[] | undefined {
   return useLocalQuery({
     key: ['log-entries', fromDate, toDate],
-    collections: ['meals', 'flares', 'stress-entries'],
+    collections: LOG_COLLECTIONS,
     read: (records) => readLogEntries(records, { fromDate, toDate }),
   }).data;
 }
