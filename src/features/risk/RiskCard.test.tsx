@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { http, HttpResponse } from 'msw';
 
 import {
+  API_URL,
   buildRecord,
   getTimestampHoursAgo,
   pressControl,
@@ -58,6 +60,35 @@ it("pulls another phone's score instead of computing its own", async () => {
   app.restartApp();
 
   expect(await screen.findByText('77')).toBeVisible();
+});
+
+it('shows a score while the pull hangs', async () => {
+  const slowPull = http.get(`${API_URL}/sync`, async ({ request }) => {
+    const isFirstPull = !Number(new URL(request.url).searchParams.get('cursor'));
+    if (!isFirstPull) await new Promise(() => undefined);
+  });
+  await renderApp({
+    records: buildFlares(1, 24, 48),
+    isSubscriber: true,
+    handlers: [slowPull],
+  });
+
+  // Shorter than the request's timeout, after which the score is stored.
+  expect(await screen.findByText('30', {}, { timeout: 12_000 })).toBeVisible();
+});
+
+it('waits for the catalog, so that a group trigger counts', async () => {
+  const failure = http.get(`${API_URL}/catalog`, () => HttpResponse.error(), { once: true });
+  const records = [
+    ...buildFlares(1, 24, 48),
+    buildRecord('triggers', { name: 'lactose', fodmapGroup: 'lactose' }),
+    buildRecord('meals', { name: 'Milk' }),
+  ];
+  await renderApp({ records, isSubscriber: true, handlers: [failure] });
+
+  await pressControl('Try again');
+
+  expect(await screen.findByText('37')).toBeVisible();
 });
 
 it('computes no score for a past day', async () => {

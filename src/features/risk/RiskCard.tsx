@@ -18,7 +18,9 @@ import {
   type Tone,
   Touchable,
 } from '@/design-system';
+import { useCatalog } from '@/features/foods';
 import { openPaywall } from '@/features/subscription';
+import type { Draft } from '@/sync';
 import { formatTimeOfDay } from '@/time/format';
 import type { LocalDate } from '@/time/localDate';
 
@@ -60,7 +62,7 @@ function RiskLayout({ fraction = 0, tone = 'unknown', center, children }: RiskLa
   );
 }
 
-function ScoreSummary({ score }: { score: RiskScore }) {
+function ScoreSummary({ score }: { score: Draft<'risk-scores'> }) {
   const tone = BAND_TONES[score.band];
   const center = (
     <>
@@ -132,6 +134,7 @@ function RiskNotice({ artwork, title, message, action = EXPLAIN_ACTION }: RiskNo
 
 export function RiskCard({ date }: { date: LocalDate }) {
   const risk = useRisk(date);
+  const catalog = useCatalog();
   switch (risk.status) {
     case 'ready':
       return <ScoreSummary score={risk.score} />;
@@ -169,6 +172,15 @@ export function RiskCard({ date }: { date: LocalDate }) {
           artwork="herb"
           title="No score for this day"
           message="A score is worked out when you open Lovage that day."
+        />
+      );
+    case 'noCatalog':
+      return (
+        <RiskNotice
+          artwork="sunrise"
+          title="Connect once"
+          message="Your score needs the food list. After that, it works offline."
+          action={{ label: 'Try again', onPress: catalog.refetch }}
         />
       );
     case 'loading':

@@ -1,39 +1,44 @@
 import { useQuery } from '@tanstack/react-query';
 
-import type { RiskScore } from '@/api';
 import { type FoodIndex, useCatalog } from '@/features/foods';
+import { LOG_COLLECTIONS, readLogDates } from '@/features/journal';
 import { useProfile } from '@/features/profile';
 import { useSubscription } from '@/features/subscription';
-import { useIsOnline, useLocalQuery, type UserData, useRecords, useUserData } from '@/sync';
+import {
+  type Draft,
+  type RecordStore,
+  useIsOnline,
+  useLocalQuery,
+  useRecords,
+  useUserData,
+} from '@/sync';
 import { getTimeOfDay, type LocalDate, type TimeOfDay } from '@/time/localDate';
 import { useClock, useToday } from '@/time/useClock';
 
 import { computeRiskScore, getRiskWindows } from './riskScore';
 
 export const REQUIRED_DAY_COUNT = 3;
-const LOG_COLLECTIONS = ['meals', 'flares', 'stress-entries'] as const;
+const PROVISIONAL_SCORE_DELAY_MS = 2000;
 
 export type Risk =
-  | { status: 'loading' | 'computing' | 'locked' | 'notComputed' }
+  | { status: 'loading' | 'computing' | 'locked' | 'notComputed' | 'noCatalog' }
   | { status: 'notEnoughData'; loggedDayCount: number }
   | { status: 'waiting'; riskTime: TimeOfDay }
-  | { status: 'ready'; score: RiskScore };
+  | { status: 'ready'; score: Draft<'risk-scores'> };
 
-/** Counts distinct dates with a log. It stops counting soon after REQUIRED_DAY_COUNT. */
+/** Counts distinct dates with a log, up to REQUIRED_DAY_COUNT. */
 function useLoggedDayCount(): number | undefined {
   return useLocalQuery({
     key: ['logged-day-count'],
     collections: LOG_COLLECTIONS,
-    read: async (records) => {
-      const dates = await Promise.all(
-        LOG_COLLECTIONS.map((name) => records.listDates(name, REQUIRED_DAY_COUNT)),
-      );
-      return new Set(dates.flat()).size;
-    },
+    read: async (records) => (await readLogDates(records, REQUIRED_DAY_COUNT)).length,
   }).data;
 }
 
-async function storeTodaysScore({ records }: UserData, index: FoodIndex): Promise<void> {
+async function computeTodaysScore(
+  records: RecordStore,
+  index: FoodIndex,
+): Promise<Draft<'risk-scores'>> {
   const now = new Date();
   const { fromDate, fromTime } = getRiskWindows(now);
   const [latestStress] = await records.listRecords('stress-entries', {
@@ -46,7 +51,11 @@ async function storeTodaysScore({ records }: UserData, index: FoodIndex): Promis
     triggers: await records.listRecords('triggers'),
     latestStress,
   };
-  const score = computeRiskScore(index, inputs, now);
+  return computeRiskScore(index, inputs, now);
+}
+
+async function storeTodaysScore(records: RecordStore, index: FoodIndex): Promise<void> {
+  const score = await computeTodaysScore(records, index);
   const storedScores = await records.listRecords('risk-scores', {
     fromDate: score.date,
     toDate: score.date,
@@ -72,20 +81,35 @@ function useRiskStatus(date: LocalDate): Risk {
 
 /** Returns the risk of `date`, and computes and stores today's once it is due. */
 export function useRisk(date: LocalDate): Risk {
-  const userData = useUserData();
+  const { records, sync } = useUserData();
   const isOnline = useIsOnline();
   const catalog = useCatalog();
   const risk = useRiskStatus(date);
+  // Without the catalog, aliases and groups would not match, and the score would be too low.
+  const canCompute = risk.status === 'computing' && !!catalog.data;
 
   useQuery({
     queryKey: ['risk-computation', date],
     queryFn: async () => {
       // Another phone may have more logs, or today's score. A failed pull doesn't hold it back.
-      if (isOnline) await Promise.allSettled([userData.sync.syncNow()]);
-      await storeTodaysScore(userData, catalog.index);
+      if (isOnline) await Promise.allSettled([sync.syncNow()]);
+      await storeTodaysScore(records, catalog.index);
       return null;
     },
-    enabled: risk.status === 'computing' && !catalog.isLoading,
+    enabled: canCompute,
   });
-  return risk;
+
+  // Shown, but not stored, while that pull is slow.
+  const { data: provisionalScore } = useQuery({
+    queryKey: ['provisional-risk', date],
+    queryFn: async () => {
+      await new Promise((resolve) => setTimeout(resolve, PROVISIONAL_SCORE_DELAY_MS));
+      return computeTodaysScore(records, catalog.index);
+    },
+    enabled: canCompute,
+  });
+
+  if (risk.status !== 'computing') return risk;
+  if (provisionalScore) return { status: 'ready', score: provisionalScore };
+  return catalog.data || catalog.isLoading ? risk : { status: 'noCatalog' };
 }
