@@ -9,6 +9,7 @@ export const TRIGGER_SEVERITIES = [2, 2, 2, 5, 5, 4, 4];
 
 export interface ExperimentOptions {
   triggerName?: string;
+  timeZone?: string;
   /** The day that the experiment is on today. */
   dayIndex: number;
   /** From day 1. Null is a day with no check-in. */
@@ -28,10 +29,10 @@ export function buildStoredRecord<Name extends CollectionName>(
 
 /** Builds a trigger, its experiment and the check-ins, with the path of the experiment's screen. */
 export function buildExperiment(options: ExperimentOptions) {
-  const { triggerName = 'garlic', severities = [], checkInFields } = options;
+  const { triggerName = 'garlic', timeZone = 'UTC', severities = [], checkInFields } = options;
   const trigger = buildRecord('triggers', { name: triggerName });
   const startDate = addCalendarDays(getLocalDate(new Date()), 1 - options.dayIndex);
-  const experiment = buildRecord('experiments', { triggerId: trigger.id, startDate });
+  const experiment = buildRecord('experiments', { triggerId: trigger.id, startDate, timeZone });
   const checkIns = severities.flatMap((severity, index) => {
     if (severity === null) return [];
     const dayIndex = index + 1;

@@ -1,18 +1,13 @@
 import type { Experiment } from '@/api';
 
 import { buildExperiments } from './experimentDetails';
-import { applyVerdict } from './result/playbookEntry';
 import { buildStoredRecord, TRIGGER_SEVERITIES } from '../../../dev/testing/experiments';
 
 const NOW = new Date('2027-01-08T12:00:00Z');
 
 /** Returns the details of the first of `experimentFields`, which has the check-ins. */
-function buildDetails(
-  experimentFields: Partial<Experiment>[],
-  severities: number[],
-  evidence = '',
-) {
-  const trigger = buildStoredRecord('triggers', { evidence });
+function buildDetails(experimentFields: Partial<Experiment>[], severities: number[]) {
+  const trigger = buildStoredRecord('triggers', {});
   const experiments = experimentFields.map((fields, index) =>
     buildStoredRecord('experiments', { id: String(index), triggerId: trigger.id, ...fields }),
   );
@@ -57,39 +52,5 @@ describe('buildExperiments', () => {
       verdict: 'trigger',
       summary: null,
     });
-  });
-});
-
-describe('applyVerdict', () => {
-  const completed = [{ startDate: '2027-01-02' }];
-
-  it.each([
-    ['confirmed', TRIGGER_SEVERITIES],
-    ['tolerated', [2, 2, 2, 2, 2, 2, 2]],
-    ['suspected', [2, 2, 2, 4, 4, 3, 3]],
-  ])('sets the status to %s for %j', (expectedStatus, severities) => {
-    expect(applyVerdict(buildDetails(completed, severities)).status).toBe(expectedStatus);
-  });
-
-  it("puts both means above the user's own evidence", () => {
-    const { evidence } = applyVerdict(buildDetails(completed, TRIGGER_SEVERITIES, 'Worse raw'));
-
-    expect(evidence).toMatch(/averaged 2\.0 without it, then 4\.5\.\nWorse raw$/);
-  });
-
-  it('replaces the line of the same experiment', () => {
-    const { evidence } = applyVerdict(buildDetails(completed, TRIGGER_SEVERITIES));
-
-    expect(applyVerdict(buildDetails(completed, TRIGGER_SEVERITIES, evidence)).evidence).toBe(
-      evidence,
-    );
-  });
-
-  it('leaves evidence that is at the length limit', () => {
-    const evidence = 'a'.repeat(4000);
-
-    expect(applyVerdict(buildDetails(completed, TRIGGER_SEVERITIES, evidence)).evidence).toBe(
-      evidence,
-    );
   });
 });

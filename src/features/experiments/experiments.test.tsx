@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
 import {
@@ -67,6 +67,35 @@ describe('start flow', () => {
     );
   });
 
+  async function openPlanStep(options: AppOptions) {
+    const app = await renderApp({ isSubscriber: true, path: '/experiments/new', ...options });
+    await pressControl(/^Lactose/, 'radio');
+    await pressControl('Continue');
+    await pressControl('None of these', 'checkbox');
+    await pressControl('Continue');
+    await pressControl('Continue');
+    return app;
+  }
+
+  it('turns on check-in reminders that were declined in onboarding', async () => {
+    const profile = buildRecord('profiles', {
+      isRiskReminderEnabled: false,
+      isCheckInReminderEnabled: false,
+    });
+    const { services } = await openPlanStep({ records: [profile] });
+
+    await fireEventAsync.press(await screen.findByRole('switch'));
+    await pressControl('Start experiment');
+
+    await waitFor(() => expect(services.reminders.listReminders()).toHaveLength(7));
+  });
+
+  it('says that reminders cannot be shown when notifications are denied', async () => {
+    await openPlanStep({ settings: { notificationPermission: 'denied' } });
+
+    expect(await screen.findByText(/^Notifications are off/)).toBeOnTheScreen();
+  });
+
   it('cannot continue with an allergy to the test food', async () => {
     await openSafetyStep();
 
@@ -130,6 +159,12 @@ describe('check-in', () => {
     await waitFor(() =>
       expect(api.listRecords('experiment-days')).toMatchObject([{ severity: 6 }]),
     );
+  });
+
+  it('names the time at which the day ends after a flight', async () => {
+    await renderExperiment({ dayIndex: 1, timeZone: 'Asia/Kathmandu' });
+
+    expect(await screen.findByText(/^Each day ends at (18|6):15/)).toBeOnTheScreen();
   });
 
   it('cannot be changed after midnight', async () => {
@@ -197,6 +232,23 @@ describe('without a subscription', () => {
 });
 
 describe('outcome', () => {
+  it.each([
+    ['confirmed', TRIGGER_SEVERITIES],
+    ['tolerated', [2, 2, 2, 2, 2, 2, 2]],
+    ['suspected', [2, 2, 2, 4, 4, 3, 3]],
+  ])(
+    'changes only the status, to %s, when %j is added to the playbook',
+    async (status, severities) => {
+      const { api } = await renderExperiment({ dayIndex: 8, severities });
+
+      await pressControl('Add to playbook');
+
+      await waitFor(() =>
+        expect(api.listRecords('triggers')).toMatchObject([{ status, evidence: '' }]),
+      );
+    },
+  );
+
   it('follows a change to the check-in of day 7', async () => {
     await renderExperiment({ dayIndex: 7, severities: TRIGGER_SEVERITIES });
     await pressControl('Add to playbook');

@@ -1,5 +1,5 @@
 // The state and verdict of an experiment. outcome.py has the same rules.
-import type { Experiment, ExperimentDay } from '@/api';
+import type { Experiment, ExperimentDay, Trigger } from '@/api';
 
 import { DAY_COUNT, DAY_INDEXES, getPhase } from './schedule';
 
@@ -21,7 +21,14 @@ export interface SeverityMeans {
   change: number;
 }
 
-export const MAX_MISSED_DAY_COUNT = 1;
+/** The status that "Add to playbook" gives the tested trigger. */
+export const STATUS_BY_VERDICT: Record<Verdict, Trigger['status']> = {
+  trigger: 'confirmed',
+  tolerated: 'tolerated',
+  unclear: 'suspected',
+};
+
+const MAX_MISSED_DAY_COUNT = 1;
 export const MAX_NON_ADHERENT_DAY_COUNT = 1;
 const MIN_TRIGGER_RISE = 2;
 const MAX_TOLERATED_CHANGE = 1;

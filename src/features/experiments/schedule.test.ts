@@ -1,4 +1,4 @@
-import { DAY_INDEXES, getDayIndex, getPhase } from './schedule';
+import { DAY_INDEXES, getDayEndTime, getDayIndex, getPhase } from './schedule';
 import dayCases from '../../../fixtures/experiment-days.json';
 
 describe('getDayIndex', () => {
@@ -10,6 +10,17 @@ describe('getDayIndex', () => {
     const experiment = { startDate: '2027-01-08', timeZone: 'Unknown/Zone' };
 
     expect(getDayIndex(experiment, new Date('2027-01-09T12:00:00Z'))).toBe(2);
+  });
+});
+
+describe('getDayEndTime', () => {
+  it.each([
+    ['Asia/Kathmandu', '2026-10-25T18:15:00Z'],
+    ['Pacific/Kiritimati', '2026-10-25T10:00:00Z'],
+    ['America/Los_Angeles', '2026-10-26T07:00:00Z'],
+    ['Europe/London', '2026-10-26T00:00:00Z'],
+  ])('ends 25 October in %s at %s', (timeZone, expected) => {
+    expect(getDayEndTime({ startDate: '2026-10-24', timeZone }, 2)).toEqual(new Date(expected));
   });
 });
 

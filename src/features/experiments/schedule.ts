@@ -1,8 +1,22 @@
 // The days and phases of an experiment. schedule.py has the same rules.
+import { addMinutes } from 'date-fns';
+
 import type { Experiment, ExperimentDay } from '@/api';
-import { countDaysBetween, getLocalDate, type LocalDate } from '@/time/localDate';
+import {
+  addCalendarDays,
+  combineDateAndTime,
+  countDaysBetween,
+  getLocalDate,
+  type LocalDate,
+} from '@/time/localDate';
 
 export type Phase = ExperimentDay['phase'];
+
+type Schedule = Pick<Experiment, 'startDate' | 'timeZone'>;
+
+// Every time zone's offset is a multiple of the step, up to the maximum.
+const MAX_UTC_OFFSET_MINUTES = 14 * 60;
+const UTC_OFFSET_STEP_MINUTES = 15;
 
 export const DAY_COUNT = 7;
 export const DAY_INDEXES = [1, 2, 3, 4, 5, 6, 7];
@@ -38,9 +52,14 @@ function getDateInTimeZone(time: Date, timeZone: string): LocalDate {
 }
 
 /** Counts in the experiment's time zone: below 1 before it starts, and above 7 after it ends. */
-export function getDayIndex(
-  { startDate, timeZone }: Pick<Experiment, 'startDate' | 'timeZone'>,
-  now: Date,
-): number {
+export function getDayIndex({ startDate, timeZone }: Schedule, now: Date): number {
   return countDaysBetween(startDate, getDateInTimeZone(now, timeZone)) + 1;
+}
+
+/** Returns the midnight that ends day `dayIndex` in the experiment's time zone. */
+export function getDayEndTime(schedule: Schedule, dayIndex: number): Date {
+  const nextDate = addCalendarDays(schedule.startDate, dayIndex);
+  let time = combineDateAndTime(nextDate, '00:00', MAX_UTC_OFFSET_MINUTES);
+  while (getDayIndex(schedule, time) <= dayIndex) time = addMinutes(time, UTC_OFFSET_STEP_MINUTES);
+  return time;
 }

@@ -1,1 +1,2 @@
 export { useProfile } from './useProfile';
+export { useUpdateProfile } from './useUpdateProfile';

@@ -1,9 +1,14 @@
 import type { Profile } from '@/api';
-import { DAY_INDEXES, type ExperimentDetails } from '@/features/experiments';
+import {
+  DAY_COUNT,
+  DAY_INDEXES,
+  type ExperimentDetails,
+  getDayIndex,
+} from '@/features/experiments';
 import type { Reminder } from '@/services/reminders';
-import { addCalendarDays, combineDateAndTime, getLocalDate } from '@/time/localDate';
+import { addCalendarDays, combineDateAndTime, getLocalDate, listDates } from '@/time/localDate';
 
-type RunningExperiment = Pick<ExperimentDetails, 'startDate' | 'checkIns'>;
+type RunningExperiment = Pick<ExperimentDetails, 'record' | 'checkIns'>;
 
 function planRiskReminder({ riskTime }: Profile, now: Date): Reminder {
   const today = getLocalDate(now);
@@ -17,20 +22,31 @@ function planRiskReminder({ riskTime }: Profile, now: Date): Reminder {
   };
 }
 
+/** `checkInTime` is in the device's time zone, and the days are in the experiment's. */
 function planCheckInReminders(
   { checkInTime }: Profile,
-  { startDate, checkIns }: RunningExperiment,
+  { record, checkIns }: RunningExperiment,
 ): Reminder[] {
   const openDayIndexes = DAY_INDEXES.filter(
     (dayIndex) => !checkIns.some((checkIn) => checkIn.dayIndex === dayIndex),
   );
-  return openDayIndexes.map((dayIndex) => ({
-    id: `check-in-${dayIndex}`,
-    title: 'Lovage',
-    body: "Today's check-in is open until midnight.",
-    timeMs: combineDateAndTime(addCalendarDays(startDate, dayIndex - 1), checkInTime).getTime(),
-    isDaily: false,
-  }));
+  // The device's date can be one day before or after the experiment's.
+  const dates = listDates(
+    addCalendarDays(record.startDate, -1),
+    addCalendarDays(record.startDate, DAY_COUNT),
+  );
+  return dates.flatMap((date) => {
+    const time = combineDateAndTime(date, checkInTime);
+    const dayIndex = getDayIndex(record, time);
+    if (!openDayIndexes.includes(dayIndex)) return [];
+    return {
+      id: `check-in-${dayIndex}`,
+      title: 'Lovage',
+      body: "Today's check-in is open.",
+      timeMs: time.getTime(),
+      isDaily: false,
+    };
+  });
 }
 
 /** The texts show on the lock screen, so they name no score, food or symptom. */

@@ -1,26 +1,13 @@
-import { useMutation } from '@tanstack/react-query';
-
-import type { Profile } from '@/api';
 import { ListGroup, ListRow, ListSkeleton, Section, SwitchRow } from '@/design-system';
-import { useProfile } from '@/features/profile';
+import { useProfile, useUpdateProfile } from '@/features/profile';
 import { useSubscription } from '@/features/subscription';
 import { useServices } from '@/services';
-import { usePermission } from '@/services/usePermission';
-import { useUserData } from '@/sync';
 
 export function RemindersSection() {
   const { DateTimeInput } = useServices();
-  const { records } = useUserData();
   const profile = useProfile();
   const isLocked = useSubscription().status === 'locked';
-  const { requestPermission } = usePermission('reminders');
-  const { mutate: saveChanges } = useMutation({
-    mutationFn: async (changes: Partial<Profile>) => {
-      if (profile) await records.saveRecord('profiles', { ...profile, ...changes });
-      if (changes.isRiskReminderEnabled || changes.isCheckInReminderEnabled)
-        await requestPermission();
-    },
-  });
+  const updateProfile = useUpdateProfile();
 
   if (!profile) return <ListSkeleton />;
   return (
@@ -38,20 +25,20 @@ export function RemindersSection() {
               label="Risk time"
               mode="time"
               value={profile.riskTime}
-              onChange={(riskTime) => saveChanges({ riskTime })}
+              onChange={(riskTime) => updateProfile({ riskTime })}
             />
           }
         />
         <SwitchRow
           title="Morning reminder"
           isOn={profile.isRiskReminderEnabled}
-          onChange={(isRiskReminderEnabled) => saveChanges({ isRiskReminderEnabled })}
+          onChange={(isRiskReminderEnabled) => updateProfile({ isRiskReminderEnabled })}
         />
         <SwitchRow
           title="Check-in reminder"
           subtitle="During an experiment"
           isOn={profile.isCheckInReminderEnabled}
-          onChange={(isCheckInReminderEnabled) => saveChanges({ isCheckInReminderEnabled })}
+          onChange={(isCheckInReminderEnabled) => updateProfile({ isCheckInReminderEnabled })}
         />
         {profile.isCheckInReminderEnabled && (
           <ListRow
@@ -61,7 +48,7 @@ export function RemindersSection() {
                 label="Check-in time"
                 mode="time"
                 value={profile.checkInTime}
-                onChange={(checkInTime) => saveChanges({ checkInTime })}
+                onChange={(checkInTime) => updateProfile({ checkInTime })}
               />
             }
           />

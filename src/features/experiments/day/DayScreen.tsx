@@ -5,6 +5,7 @@ import { useCatalog } from '@/features/foods';
 import { describeTrigger } from '@/features/triggers';
 
 import { InstructionCard } from './InstructionCard';
+import { useShiftedDayEnd } from './useShiftedDayEnd';
 import { ConflictNotice } from '../ConflictNotice';
 import type { ExperimentDetails } from '../experimentDetails';
 import { PlanList } from '../PlanList';
@@ -34,6 +35,7 @@ export function DayScreen({ experiment, notice, footer, onBack, children }: DayS
   const { trigger, startDate, state } = experiment;
   const { label } = describeTrigger(useCatalog().index, trigger.name);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const shiftedDayEnd = useShiftedDayEnd(experiment);
   const endExperiment = useEndExperiment();
   const endAction = {
     label: 'End experiment',
@@ -64,6 +66,11 @@ export function DayScreen({ experiment, notice, footer, onBack, children }: DayS
         </Callout>
       )}
       <InstructionCard experiment={experiment} />
+      {shiftedDayEnd && (
+        <Callout icon="flight" title={`Each day ends at ${shiftedDayEnd} here`}>
+          The experiment keeps the time zone where it started.
+        </Callout>
+      )}
       {children}
       {isMenuOpen && (
         <Sheet

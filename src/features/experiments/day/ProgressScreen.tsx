@@ -3,6 +3,7 @@ import { useCatalog } from '@/features/foods';
 import { RedFlagNotice } from '@/features/safety';
 
 import { DayScreen, isReintroductionSevere } from './DayScreen';
+import { useShiftedDayEnd } from './useShiftedDayEnd';
 import { CheckInList } from '../CheckInList';
 import type { ExperimentDetails } from '../experimentDetails';
 import { getInstructionDetail, getInstructionTitle } from '../instructions';
@@ -35,6 +36,7 @@ interface ProgressScreenProps {
 /** An active experiment with no check-in due: today's is saved, or it starts tomorrow. */
 export function ProgressScreen({ experiment, onEdit }: ProgressScreenProps) {
   const { trigger, startDate, checkIns, todayCheckIn } = experiment;
+  const dayEnd = useShiftedDayEnd(experiment) ?? 'midnight';
   return (
     <DayScreen
       experiment={experiment}
@@ -49,7 +51,7 @@ export function ProgressScreen({ experiment, onEdit }: ProgressScreenProps) {
             title="Check-in saved"
             action={{ label: "Change today's check-in", onPress: onEdit }}
           >
-            You can change it until midnight.
+            You can change it until {dayEnd}.
           </Callout>
           <TomorrowSection experiment={experiment} />
           <CheckInList title="So far" checkIns={[...checkIns].reverse()} />

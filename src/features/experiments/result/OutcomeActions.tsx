@@ -5,20 +5,21 @@ import { Button, playSaveHaptic, showToast } from '@/design-system';
 import { STATUS_LABELS } from '@/features/triggers';
 import { useUserData } from '@/sync';
 
-import { applyVerdict } from './playbookEntry';
 import type { ExperimentDetails } from '../experimentDetails';
+import { STATUS_BY_VERDICT } from '../outcome';
 
 export function OutcomeActions({ experiment }: { experiment: ExperimentDetails }) {
-  const { record, verdict } = experiment;
+  const { record, trigger, verdict } = experiment;
   const { records } = useUserData();
   const addToPlaybook = useMutation({
     mutationFn: async () => {
-      const trigger = applyVerdict(experiment);
-      await records.saveRecord('triggers', trigger);
+      if (!verdict) return;
+      const status = STATUS_BY_VERDICT[verdict];
+      await records.saveRecord('triggers', { ...trigger, status });
       const addedToPlaybookAt = new Date().toISOString();
       await records.saveRecord('experiments', { ...record, addedToPlaybookAt });
       playSaveHaptic();
-      showToast(`Added to your playbook as ${STATUS_LABELS[trigger.status].toLowerCase()}`);
+      showToast(`Added to your playbook as ${STATUS_LABELS[status].toLowerCase()}`);
     },
   });
   const playbookAction = record.addedToPlaybookAt

@@ -7,6 +7,7 @@ import { addCalendarDays } from '@/time/localDate';
 import { useToday } from '@/time/useClock';
 
 import { FoodStep } from './FoodStep';
+import { ReminderOption } from './ReminderOption';
 import type { HealthCondition } from './safetyRules';
 import { SafetyStep } from './SafetyStep';
 import { StartDayStep } from './StartDayStep';
@@ -87,6 +88,7 @@ export function StartFlow({ triggers, initialTrigger, activeId }: StartFlowProps
           <Callout icon="event-available" title="Check in each evening">
             A result needs six of the seven days. You can end the experiment at any time.
           </Callout>
+          <ReminderOption />
         </StepScreen>
       );
   }
