@@ -1,6 +1,7 @@
 import { expect, test } from '../support';
 
 const BACKDROP_POINT = [20, 4] as const;
+const DOUBLE_TAP_INTERVAL_MS = 150;
 
 test.beforeEach(async ({ phone }) => {
   await phone.launchWithAccount();
@@ -27,7 +28,15 @@ test("a sheet's footer stays on screen when the window shrinks", async ({ phone,
 
 test('a second tap on the backdrop does not reopen a closing sheet', async ({ page }) => {
   await page.mouse.click(...BACKDROP_POINT);
-  await page.mouse.click(...BACKDROP_POINT, { delay: 50 });
+  await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
+  await page.mouse.click(...BACKDROP_POINT);
+
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('a window resize does not reopen a closing sheet', async ({ phone, page }) => {
+  await phone.pressControl('Close');
+  await page.setViewportSize({ width: 320, height: 568 });
 
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });

@@ -70,15 +70,17 @@ export function Sheet(props: SheetProps) {
   const sheetInput = use(SheetInputContext);
   const [footerHeight, setFooterHeight] = useState(0);
   const scrollProps = useFocusedFieldScroll(footerHeight);
-  // The library keeps the sheet on screen while it closes, after this component has unmounted.
-  // `modalRef` is null by then, and `dismissRef` is not.
+  // Null during the closing animation, which the library plays after this component unmounts.
   const modalRef = useRef<BottomSheetModal>(null);
-  const dismissRef = useRef<() => void>(undefined);
   useEffect(() => {
+    const modal = modalRef.current;
     Keyboard.dismiss();
-    dismissRef.current = modalRef.current?.dismiss;
-    modalRef.current?.present();
-    return () => Keyboard.dismiss();
+    modal?.present();
+    return () => {
+      // An unmount alone leaves the sheet open if it precedes the first layout or a layout change.
+      modal?.dismiss();
+      Keyboard.dismiss();
+    };
   }, []);
 
   // The library leaves the sheet where it is when a window resize makes it fill the screen.
@@ -137,10 +139,6 @@ export function Sheet(props: SheetProps) {
       enableContentPanningGesture={isContentDraggable}
       enablePanDownToClose={!isDirty}
       keyboardBlurBehavior="restore"
-      // The library goes on to open a sheet that unmounted before its first layout.
-      onAnimate={(_fromIndex, toIndex) => {
-        if (toIndex >= 0 && !modalRef.current) dismissRef.current?.();
-      }}
       onDismiss={() => modalRef.current && onClose()}
     >
       <TextInputContext value={sheetInput}>
