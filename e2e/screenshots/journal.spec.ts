@@ -21,6 +21,7 @@ test('journal', async ({ phone }) => {
   await phone.captureScreen('journal/discard');
   await phone.pressControl('Keep editing');
   await phone.pressControl('Save flare');
+  await phone.expectText('Flare saved');
   await phone.captureScreen('journal/flare-saved');
   await phone.pressControl('Done');
 
