@@ -9,7 +9,7 @@ export function PermissionSheet({ onClose }: { onClose: () => void }) {
         artwork="studio-microphone"
         title="The microphone is off"
         message="Allow the microphone and speech recognition for Lovage in your phone's settings."
-        action={{ label: 'Open Settings', onPress: openSystemSettings }}
+        action={{ label: 'Open settings', onPress: openSystemSettings }}
       />
     </Sheet>
   );

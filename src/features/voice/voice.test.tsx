@@ -126,6 +126,18 @@ describe('draft', () => {
     expect(await screen.findByText('Nothing logged today')).toBeVisible();
   });
 
+  it.each([
+    ['a burrito', 'Log a meal'],
+    ['bloated', 'Log a flare'],
+  ])('of "%s" is not discarded without a confirmation', async (transcript, formTitle) => {
+    await recordTranscript(transcript);
+    await screen.findByText(formTitle);
+
+    await pressControl('Close');
+
+    expect(await screen.findByText('Discard changes?')).toBeVisible();
+  });
+
   it('needs a choice when the intent is unclear', async () => {
     await recordTranscript('is this working');
 
@@ -191,7 +203,7 @@ describe('denied permission', () => {
   it("offers the system's settings as soon as it is denied", async () => {
     await openVoiceLog({ permissionAnswer: 'denied' });
 
-    expect(await findButton('Open Settings')).toBeVisible();
+    expect(await findButton('Open settings')).toBeVisible();
   });
 
   it('replaces the Voice tile with a link to Settings', async () => {

@@ -33,6 +33,7 @@ import { LogFormSheet } from '../LogFormSheet';
 import { getInitialLogTime, logTimeSchema } from '../logTime';
 import { LogTimeField } from '../LogTimeField';
 import { useSaveLog } from '../useLogMutations';
+import { isUnsavedVoiceDraft } from '../voiceDrafts';
 import { FlareSavedSheet, FlareSupportRow } from './FlareSavedSheet';
 
 const formSchema = z.object({
@@ -59,6 +60,7 @@ export function FlareSheet({ flare, onClose }: FlareSheetProps) {
       note: flare.note ?? '',
     },
   });
+  const isDirty = formState.isDirty || isUnsavedVoiceDraft(flare);
   const severity = useField(control, 'severity');
   const symptoms = useField(control, 'symptoms');
   const time = useField(control, 'time');
@@ -84,7 +86,7 @@ export function FlareSheet({ flare, onClose }: FlareSheetProps) {
   }
 
   async function openFlareSupport() {
-    if (formState.isDirty && !(await confirmDiscard())) return;
+    if (isDirty && !(await confirmDiscard())) return;
     onClose();
     router.push(`/flare-support/${flare.id}`);
   }
@@ -95,7 +97,7 @@ export function FlareSheet({ flare, onClose }: FlareSheetProps) {
       collection="flares"
       id={flare.id}
       newEntryTitle="Log a flare"
-      isDirty={formState.isDirty}
+      isDirty={isDirty}
       onSave={submitForm}
       onClose={onClose}
     >

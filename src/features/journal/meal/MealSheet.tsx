@@ -12,6 +12,7 @@ import { LogFormSheet } from '../LogFormSheet';
 import { getInitialLogTime } from '../logTime';
 import { LogTimeField } from '../LogTimeField';
 import { useSaveLog } from '../useLogMutations';
+import { isUnsavedVoiceDraft } from '../voiceDrafts';
 import { IngredientChips } from './IngredientChips';
 import { IngredientInput } from './IngredientInput';
 import { addIngredients, listUsualNames, removeIngredient } from './ingredients';
@@ -40,6 +41,7 @@ export function MealSheet({ meal, onClose }: MealSheetProps) {
       photoUri: undefined,
     },
   });
+  const isDirty = formState.isDirty || isUnsavedVoiceDraft(meal);
   const ingredients = useField(control, 'ingredients');
   const ingredientText = useField(control, 'ingredientText');
   const excludedIngredients = useField(control, 'excludedIngredients');
@@ -86,7 +88,7 @@ export function MealSheet({ meal, onClose }: MealSheetProps) {
   }
 
   async function closeAndNavigate(path: string) {
-    if (formState.isDirty && !(await confirmDiscard())) return;
+    if (isDirty && !(await confirmDiscard())) return;
     onClose();
     router.push(path);
   }
@@ -96,7 +98,7 @@ export function MealSheet({ meal, onClose }: MealSheetProps) {
       collection="meals"
       id={meal.id}
       newEntryTitle="Log a meal"
-      isDirty={formState.isDirty}
+      isDirty={isDirty}
       onSave={submitForm}
       onClose={onClose}
     >
