@@ -74,3 +74,14 @@ test('the toilet shortcut stays in reach as the conversation grows', async ({ ph
 
   await expect(phone.page).toHaveURL('/toilets');
 });
+
+test('a mention of self-harm offers a call to each crisis line', async ({ phone }) => {
+  const flare = buildRecord('flares');
+  const path = `/flare-support/${flare.id}`;
+  await phone.launchWithAccount({ isSubscriber: true, path, records: [flare] });
+
+  await phone.fillField('Message', 'I want to end my life');
+  await phone.pressControl('Send');
+
+  await expect(phone.page.getByRole('button', { name: /Call \d/ })).toHaveCount(3);
+});

@@ -4,6 +4,8 @@ import { ActivityIndicator, StyleSheet, View, type ViewProps } from 'react-nativ
 import type { FlareSupportMessage } from '@/api';
 import { Card, Column, Divider, Icon, radius, Row, spacing, Text, useTheme } from '@/design-system';
 
+import { CrisisLineList } from './CrisisLineList';
+
 const BULLET_SEPARATOR = '\n• ';
 
 export function UserBubble({ text }: { text: string }) {
@@ -71,9 +73,10 @@ function splitReply({ text, redFlags }: FlareSupportMessage) {
 function ReplyBubble({ reply }: { reply: FlareSupportMessage }) {
   const { redFlagPrompt, paragraphs, clinicianLine } = splitReply(reply);
   return (
-    <Column gap="sm">
+    <Column gap="sm" style={styles.reply}>
       {!!redFlagPrompt && <RedFlagBubble prompt={redFlagPrompt} />}
       {reply.isCrisis && <AlertBubble title="Please get help now" paragraphs={paragraphs} />}
+      <CrisisLineList replyText={reply.text} />
       <Card gap="md" style={styles.replyBubble}>
         {!reply.isCrisis && (
           <>
@@ -128,7 +131,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderBottomRightRadius: radius.small,
   },
-  replyBubble: { marginRight: spacing.lg, borderBottomLeftRadius: radius.small },
-  alertBubble: { marginRight: spacing.lg, borderWidth: 1 },
+  reply: { marginRight: spacing.lg },
+  replyBubble: { borderBottomLeftRadius: radius.small },
+  alertBubble: { borderWidth: 1 },
   pendingBubble: { alignSelf: 'flex-start' },
 });

@@ -83,5 +83,5 @@ export function MessageList({ flare, messages, conversation, ...props }: Message
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  status: { gap: spacing.sm },
+  status: { gap: spacing.sm, marginRight: spacing.lg },
 });

@@ -35,6 +35,6 @@ export function RequestFailure({ error, onRetry, onEdit }: RequestFailureProps) 
 }
 
 const styles = StyleSheet.create({
-  card: { marginRight: spacing.lg, paddingBottom: spacing.xs },
+  card: { paddingBottom: spacing.xs },
   actions: { columnGap: spacing.xxl },
 });

@@ -191,6 +191,16 @@ describe('safety', () => {
     expect(screen.getByText(CLINICIAN_LINE)).toBeVisible();
   });
 
+  it('dials a crisis line that a reply names', async () => {
+    const openUrl = jest.fn().mockResolvedValue(true);
+    const reply = buildReply('Call 116 123 in the UK and Ireland.', { isCrisis: true });
+    await openFlareSupport({ records: [FLARE, reply], services: { openUrl } });
+
+    await pressControl(/^Call 116 123/);
+
+    expect(openUrl).toHaveBeenCalledWith('tel:116123');
+  });
+
   it('prompts for medical care when a message with a red flag cannot be sent', async () => {
     await sendMessageOffline('There is blood in my stool');
 
