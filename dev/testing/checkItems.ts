@@ -12,6 +12,7 @@ export function buildCheckItem(fields: Partial<FodmapCheckItem> = {}): FodmapChe
     conflicts: [],
     conflictsTriggerIds: fields.conflicts?.map((conflict) => conflict.triggerId) ?? [],
     question: null,
+    isConfirmed: true,
     ...fields,
   };
 }

@@ -45,6 +45,10 @@ def test_unread_words_are_reported():
     assert rate_item("Grilled chicken xacuti", "", []).unread_words == ["xacuti"]
 
 
+def test_dictionary_words_are_not_reported_as_unread():
+    assert rate_item("Chef's special", "", []).unread_words == []
+
+
 @pytest.mark.parametrize("name", ["Clams in white wine", "Rosemary lamb", "Chili"])
 def test_a_recipe_title_without_a_description_is_unknown(name):
     assert rate_item(name, "", []).level == "unknown"
@@ -113,6 +117,19 @@ def test_a_trigger_name_is_not_corrected_to_a_catalog_food():
 )
 def test_conflict_reason(name, trigger, expected_reason):
     assert rate_item(name, "", [trigger]).conflicts[0].reason == expected_reason
+
+
+def test_conflict_reason_names_the_plate_for_kind_plate():
+    [conflict] = rate_item("Onion", "", [build_trigger("onion")], "plate").conflicts
+
+    assert conflict.reason == "Onion is on your plate"
+
+
+@pytest.mark.parametrize(("name", "is_group_only"), [("Leeks", True), ("Pesto", False)])
+def test_conflict_is_group_only_without_the_trigger_food(name, is_group_only):
+    [conflict] = rate_item(name, "", [build_trigger("garlic", "fructans")]).conflicts
+
+    assert conflict.is_group_only is is_group_only
 
 
 def test_a_food_trigger_without_a_group_does_not_flag_its_group():

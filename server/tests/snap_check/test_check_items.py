@@ -30,7 +30,7 @@ def test_rating_from_food_analysis_can_be_added_to_a_check(subscriber):
         "fodmap-checks", check["id"], photoKey=check["photoKey"], items=[rating]
     )
 
-    assert response.json["items"] == [{**rating, "description": None}]
+    assert response.json["items"] == [{**rating, "description": None, "isConfirmed": True}]
 
 
 @pytest.mark.parametrize(

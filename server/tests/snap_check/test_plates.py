@@ -58,6 +58,12 @@ def test_catalog_rates_the_recognized_foods(subscriber, vision_model):
     ]
 
 
+def test_recognized_foods_are_unconfirmed(subscriber, vision_model):
+    items = analyze_plate(subscriber).json["items"]
+
+    assert [item["isConfirmed"] for item in items] == [False, False]
+
+
 def test_request_asks_the_configured_model_for_a_json_schema(subscriber, vision_model):
     analyze_plate(subscriber)
 

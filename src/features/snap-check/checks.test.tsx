@@ -15,12 +15,12 @@ const MENU = {
 };
 const RECOGNIZED_PLATE = {
   kind: 'plate' as const,
-  items: [buildCheckItem({ name: 'salmon' }), buildCheckItem({ name: 'quinoa' })],
+  items: ['salmon', 'quinoa'].map((name) => buildCheckItem({ name, isConfirmed: false })),
 };
 
 /** Rates a name with "onion" as a conflict, and any other as low. */
 const ratingHandler = http.post(RATING_URL, async ({ request }) => {
-  const conflicts = [{ triggerId: ONION.id, reason: 'Onion is on the menu' }];
+  const conflicts = [{ triggerId: ONION.id, reason: 'Onion is on the menu', isGroupOnly: false }];
   const items = zFoodAnalysisInput
     .parse(await request.json())
     .items.map(({ name }) =>

@@ -4,9 +4,12 @@ from dataclasses import dataclass
 
 from lovage.foods.catalog import Food
 from lovage.foods.contents import Contents, list_keys
+from lovage.foods.schemas import CheckKind
 from lovage.foods.trigger_matching import contains_trigger, find_trigger_key
 from lovage.foods.words import is_plural, normalize_phrase, stem_phrase
 from lovage.triggers.models import Trigger
+
+LOCATION_PHRASES: dict[CheckKind, str] = {"menu": "on the menu", "plate": "on your plate"}
 
 
 @dataclass(frozen=True)
@@ -16,9 +19,10 @@ class Conflict:
     # The name of the ingredient that causes the conflict.
     ingredient: str
     is_stated: bool
+    is_group_only: bool = False
 
 
-def find_conflict(contents: Contents, trigger: Trigger) -> Conflict | None:
+def find_conflict(contents: Contents, trigger: Trigger, kind: CheckKind) -> Conflict | None:
     """Match `trigger` by its name and, failing that, by its FODMAP group."""
     trigger_name = trigger.name.lower()
     if contains_trigger(contents, trigger.name):
@@ -29,10 +33,12 @@ def find_conflict(contents: Contents, trigger: Trigger) -> Conflict | None:
             reason = f"Matches your trigger “{trigger.name}”"
             return Conflict(str(trigger.id), reason, trigger_name, is_stated)
         is_stated = is_stated_food(contents, food)
-        return Conflict(str(trigger.id), describe_match(food, key, is_stated), food.name, is_stated)
+        reason = describe_match(food, key, is_stated, kind)
+        return Conflict(str(trigger.id), reason, food.name, is_stated)
     if trigger.fodmap_group and (food := find_carrier(contents, trigger.fodmap_group)):
         reason = f"Same group as {trigger_name}"
-        return Conflict(str(trigger.id), reason, food.name, is_stated_food(contents, food))
+        is_stated = is_stated_food(contents, food)
+        return Conflict(str(trigger.id), reason, food.name, is_stated, is_group_only=True)
     return None
 
 
@@ -49,10 +55,10 @@ def find_carrier(contents: Contents, key: str) -> Food | None:
     return max(carriers, key=lambda food: is_stated_food(contents, food), default=None)
 
 
-def describe_match(food: Food, key: str, is_stated: bool) -> str:
+def describe_match(food: Food, key: str, is_stated: bool, kind: CheckKind) -> str:
     label = "GOS" if key == "gos" else key
     subject = food.name if key in food.name else f"{food.name} ({label})"
     if not is_stated:
         return f"Usually made with {subject}"
     verb = "are" if is_plural(food.name) else "is"
-    return f"{subject[0].upper()}{subject[1:]} {verb} on the menu"
+    return f"{subject[0].upper()}{subject[1:]} {verb} {LOCATION_PHRASES[kind]}"

@@ -6,8 +6,8 @@ from lovage.foods.conflicts import Conflict, find_conflict, is_stated_food
 from lovage.foods.content_files import get_highest_level
 from lovage.foods.contents import Contents, list_keys, resolve_contents
 from lovage.foods.mentions import find_mentions
-from lovage.foods.schemas import Food, FoodRating, TriggerConflict
-from lovage.foods.vocabulary import correct_spelling, list_unread_words
+from lovage.foods.schemas import CheckKind, Food, FoodRating, TriggerConflict
+from lovage.foods.vocabulary import correct_spelling, list_unread_words, load_english_words
 from lovage.schemas import FodmapLevel
 from lovage.triggers.models import Trigger
 
@@ -21,14 +21,18 @@ FLAVOURING_NAMES = frozenset({"wine", "vinegar", "balsamic vinegar"})
 TABLE_SEASONINGS = frozenset({"salt", "black pepper", "mayonnaise"})
 
 
-def rate_item(name: str, description: str, triggers: Sequence[Trigger]) -> FoodRating:
+def rate_item(
+    name: str, description: str, triggers: Sequence[Trigger], kind: CheckKind = "menu"
+) -> FoodRating:
     trigger_names = [trigger.name for trigger in triggers]
     text = correct_spelling(f"{name}\n{description}", protected_phrases=trigger_names)
     contents = resolve_contents(text)
     unread_words = list_unread_words(text)
     is_incomplete = bool(unread_words) or (not description.strip() and is_recipe_title(text))
     level = compute_level(contents, is_incomplete)
-    conflicts = [conflict for trigger in triggers if (conflict := find_conflict(contents, trigger))]
+    conflicts = [
+        conflict for trigger in triggers if (conflict := find_conflict(contents, trigger, kind))
+    ]
 
     foods = [food for food in contents.stated_foods + contents.usual_foods if not food.is_dish]
     stated_names = [food.name for food in foods if is_stated_food(contents, food)]
@@ -39,7 +43,8 @@ def rate_item(name: str, description: str, triggers: Sequence[Trigger]) -> FoodR
         groups=list(contents.groups),
         ingredients=stated_names + usual_names,
         usual_ingredients=usual_names,
-        unread_words=unread_words,
+        # A dictionary word such as "special" affects the level, but needs no correction.
+        unread_words=[word for word in unread_words if word not in load_english_words()],
         conflicts_trigger_ids=[conflict.trigger_id for conflict in conflicts],
         conflicts=[TriggerConflict.model_validate(conflict) for conflict in conflicts],
         question=build_question(level, conflicts),

@@ -38,5 +38,7 @@ def analyze_foods(body: FoodAnalysisInput) -> FoodAnalysis:
     """Rate each item's text against the catalog and the caller's triggers."""
     triggers = list_avoided_triggers(get_current_user().id)
     return FoodAnalysis(
-        items=[rate_item(item.name, item.description or "", triggers) for item in body.items]
+        items=[
+            rate_item(item.name, item.description or "", triggers, body.kind) for item in body.items
+        ]
     )

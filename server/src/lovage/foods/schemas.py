@@ -7,6 +7,7 @@ from lovage.schemas import ApiModel, FodmapGroup, FodmapLevel, Name
 MAX_ITEM_COUNT = 50
 MAX_DESCRIPTION_LENGTH = 1000
 
+CheckKind = Literal["plate", "menu"]
 TriggerTag = Literal["wheat", "gluten", "dairy", "caffeine", "alcohol", "spicy", "fatty", "fizzy"]
 
 
@@ -66,6 +67,7 @@ class FoodCatalog(ApiModel):
 class TriggerConflict(ApiModel):
     trigger_id: str
     reason: str
+    is_group_only: bool = Field(description="The item has the trigger's group, but not its food.")
 
 
 class FoodRating(ApiModel):
@@ -74,7 +76,7 @@ class FoodRating(ApiModel):
     groups: list[FodmapGroup]
     ingredients: list[str] = Field(description="Stated ingredients, then usual ones.")
     usual_ingredients: list[str]
-    unread_words: list[str] = Field(description="Words that may name a food the catalog lacks.")
+    unread_words: list[str] = Field(description="Words in neither the catalog nor a dictionary.")
     conflicts_trigger_ids: list[str]
     conflicts: list[TriggerConflict]
     question: str | None = Field(description="A question to ask the staff.")
@@ -87,6 +89,7 @@ class FoodItemInput(ApiModel):
 
 class FoodAnalysisInput(ApiModel):
     items: Annotated[list[FoodItemInput], Field(max_length=MAX_ITEM_COUNT)]
+    kind: CheckKind = Field(default="menu", description="Sets the wording of each conflict.")
 
 
 class FoodAnalysis(ApiModel):

@@ -9,6 +9,7 @@ from flask import current_app
 from lovage.clock import get_current_time
 from lovage.database import db
 from lovage.foods.rating import rate_item
+from lovage.foods.schemas import CheckKind
 from lovage.media.photos import UnreadableImageError
 from lovage.media.storage import get_media_file, get_media_path
 from lovage.records.revisions import add_server_record, commit_changes
@@ -17,7 +18,7 @@ from lovage.snap_check.menu_parser import Dish
 from lovage.snap_check.menu_reader import read_menu
 from lovage.snap_check.models import FodmapCheck
 from lovage.snap_check.plates import PlateRecognizer
-from lovage.snap_check.schemas import MAX_ITEM_COUNT, CheckKind, FodmapCheckItem
+from lovage.snap_check.schemas import MAX_ITEM_COUNT, FodmapCheckItem
 from lovage.snap_check.sharpness import is_sharp
 from lovage.triggers.queries import list_avoided_triggers
 
@@ -58,8 +59,10 @@ def create_check(user_id: UUID, photo_key: str, kind: CheckKind) -> FodmapCheck:
     triggers = list_avoided_triggers(user_id)
     items = []
     for dish in dishes:
-        rating = rate_item(dish.name, dish.description, triggers)
-        item = FodmapCheckItem(**dict(rating), description=dish.description or None)
+        rating = rate_item(dish.name, dish.description, triggers, kind)
+        item = FodmapCheckItem(
+            **dict(rating), description=dish.description or None, is_confirmed=kind == "menu"
+        )
         items.append(item.model_dump())
     check = FodmapCheck(
         user_id=user_id, created_at=get_current_time(), kind=kind, photo_key=photo_key, items=items

@@ -5,8 +5,8 @@ from sqlalchemy import Text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from lovage.database import check_literal
+from lovage.foods.schemas import CheckKind
 from lovage.records.models import Record, index_by_user
-from lovage.snap_check.schemas import CheckKind
 
 
 class FodmapCheck(Record):

@@ -1,15 +1,14 @@
-from typing import Annotated, Literal, get_args
+from typing import Annotated, get_args
 
 from pydantic import Field
 
-from lovage.foods.schemas import FoodRating
+from lovage.foods.schemas import CheckKind, FoodRating
 from lovage.records.schemas import RecordInput, RecordOutput
 from lovage.schemas import ApiModel, FodmapGroup, FodmapLevel, MediaKey, Name, Note, Timestamp
 
 MAX_ITEM_COUNT = 200
 MAX_LIST_LENGTH = 1000
 
-CheckKind = Literal["plate", "menu"]
 NameList = Annotated[list[Name], Field(max_length=MAX_LIST_LENGTH)]
 
 
@@ -20,11 +19,13 @@ class PhotoAnalysisInput(ApiModel):
 
 class FodmapCheckItem(FoodRating):
     description: str | None = Field(description="The description that the menu prints.")
+    is_confirmed: bool = Field(description="False for a food that only the vision model named.")
 
 
 class TriggerConflictInput(ApiModel):
     trigger_id: Name
     reason: Note
+    is_group_only: bool = False
 
 
 class FodmapCheckItemInput(ApiModel):
@@ -40,6 +41,7 @@ class FodmapCheckItemInput(ApiModel):
     unread_words: NameList = []
     conflicts: Annotated[list[TriggerConflictInput], Field(max_length=MAX_LIST_LENGTH)] = []
     question: Note | None = None
+    is_confirmed: bool = True
 
 
 class FodmapCheckFields(RecordInput):

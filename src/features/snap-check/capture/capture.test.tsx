@@ -18,7 +18,9 @@ async function openCamera(options: AppOptions = {}) {
   const analysisHandler = http.post<never, PhotoAnalysisInput>(
     ANALYSIS_URL,
     async ({ request }) => {
-      const fields = { ...(await request.json()), items: [buildCheckItem({ name: 'Salmon' })] };
+      const input = await request.json();
+      const item = buildCheckItem({ name: 'Salmon', isConfirmed: input.kind === 'menu' });
+      const fields = { ...input, items: [item] };
       return HttpResponse.json(app.api.storeRecord(buildRecord('fodmap-checks', fields)));
     },
   );

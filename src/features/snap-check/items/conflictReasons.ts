@@ -1,22 +1,17 @@
-// These depend on the wording of the server's reasons, in foods/conflicts.py.
-import type { FodmapCheckItem } from '@/api';
+import type { FodmapCheckItem, TriggerConflict } from '@/api';
 
-import type { CheckKind } from '../checkKinds';
-
-export const SAME_GROUP_PREFIX = 'Same group as';
-
-export function adaptReason(reason: string, kind: CheckKind): string {
-  return kind === 'plate' ? reason.replace(/ on the menu$/, ' on your plate') : reason;
+function listDistinctReasons(conflicts: TriggerConflict[]): string[] {
+  return [...new Set(conflicts.map((conflict) => conflict.reason))];
 }
 
 /** Omits the reasons that only name a shared group, unless there are no others. */
 export function listMainReasons({ conflicts }: Pick<FodmapCheckItem, 'conflicts'>): string[] {
-  const reasons = [...new Set(conflicts.map((conflict) => conflict.reason))];
-  const directReasons = reasons.filter((reason) => !reason.startsWith(SAME_GROUP_PREFIX));
-  return directReasons.length > 0 ? directReasons : reasons;
+  const directConflicts = conflicts.filter((conflict) => !conflict.isGroupOnly);
+  return listDistinctReasons(directConflicts.length > 0 ? directConflicts : conflicts);
 }
 
-/** Lists every reason once, the main ones first. */
-export function listAllReasons(item: Pick<FodmapCheckItem, 'conflicts'>): string[] {
-  return [...new Set([...listMainReasons(item), ...item.conflicts.map(({ reason }) => reason)])];
+/** Lists every reason once. Those that only name a shared group come last. */
+export function listAllReasons({ conflicts }: Pick<FodmapCheckItem, 'conflicts'>): string[] {
+  const directConflicts = conflicts.filter((conflict) => !conflict.isGroupOnly);
+  return listDistinctReasons([...directConflicts, ...conflicts]);
 }

@@ -2,7 +2,6 @@ import type { FodmapCheckItem, Trigger, TriggerConflict } from '@/api';
 import { containsTrigger, findFood, type FoodIndex, resolveContents } from '@/features/foods';
 import { describeTrigger, isGroupTrigger } from '@/features/triggers';
 
-import { SAME_GROUP_PREFIX } from './conflictReasons';
 import { joinItemText } from './itemText';
 
 type AvoidedTrigger = Pick<Trigger, 'id' | 'name' | 'fodmapGroup'>;
@@ -24,8 +23,8 @@ function findConflicts(
       (hasGroup && isGroupTrigger(trigger));
     if (!hasTrigger && !hasGroup) return [];
     const label = describeTrigger(index, trigger.name).inlineLabel;
-    const reason = hasTrigger ? `Matches your trigger “${label}”` : `${SAME_GROUP_PREFIX} ${label}`;
-    return [{ triggerId: trigger.id, reason }];
+    const reason = hasTrigger ? `Matches your trigger “${label}”` : `Same group as ${label}`;
+    return [{ triggerId: trigger.id, reason, isGroupOnly: !hasTrigger }];
   });
 }
 

@@ -20,7 +20,7 @@ export function joinItemText({ name, description }: ItemText): string {
   return `${name}\n${description ?? ''}`;
 }
 
-/** A food that the vision model named has a null `description`; one that the user chose has text. */
+/** True until the user has chosen the foods, including for a plate with no items. */
 export function isUnconfirmedPlate({ kind, items }: Pick<FodmapCheck, 'kind' | 'items'>): boolean {
-  return kind === 'plate' && items.every((item) => item.description === null);
+  return kind === 'plate' && items.every((item) => !item.isConfirmed);
 }

@@ -1,7 +1,6 @@
-import { analyzeFoods, type FodmapCheckItem, zFodmapCheckItem } from '@/api';
+import { analyzeFoods, type FodmapCheckItem } from '@/api';
 
 import type { CheckKind } from '../checkKinds';
-import { adaptReason } from './conflictReasons';
 import type { ItemText } from './itemText';
 
 // The most items that POST /analysis/foods accepts.
@@ -9,14 +8,12 @@ const BATCH_SIZE = 50;
 
 async function rateBatch(texts: ItemText[], kind: CheckKind): Promise<FodmapCheckItem[]> {
   const items = texts.map(({ name, description }) => ({ name, description }));
-  const { data } = await analyzeFoods({ body: { items } });
-  return data.items.map((rating, index) => {
-    const conflicts = rating.conflicts.map((conflict) => ({
-      ...conflict,
-      reason: adaptReason(conflict.reason, kind),
-    }));
-    return zFodmapCheckItem.parse({ ...rating, ...items[index], conflicts });
-  });
+  const { data } = await analyzeFoods({ body: { items, kind } });
+  return data.items.map((rating, index) => ({
+    ...rating,
+    description: items[index]?.description ?? null,
+    isConfirmed: true,
+  }));
 }
 
 /** Rates `texts` against the triggers that the server has, and returns them in the same order. */

@@ -4,7 +4,6 @@ import { normalizePhrase } from '@/features/foods';
 
 import { MAX_DESCRIPTION_LENGTH } from '../items/itemText';
 
-/** `description` is never null, which marks the food as confirmed by the user. */
 export interface PlateFood {
   name: string;
   description: string;
