@@ -4,7 +4,7 @@ import { http, HttpResponse } from 'msw';
 import { buildFoodIndex, findFood } from '@/features/foods';
 
 import { FOOD_CATEGORIES, listCategoryFoods } from './search/categories';
-import { listSearchResults } from './search/searchResults';
+import { findMatchingAlias, listSearchResults } from './search/searchResults';
 import {
   API_URL,
   buildRecord,
@@ -41,6 +41,12 @@ describe('search', () => {
     expect(foods.map((food) => food.name)).toEqual(['salmon', 'leek']);
   });
 
+  it('explains a result by the alias that has a word starting with the query', () => {
+    const food = { name: 'milk', aliases: ['whole milk', 'leche'] };
+
+    expect(findMatchingAlias(food, 'le')).toBe('leche');
+  });
+
   it('finds a food by its alias offline, after a restart', async () => {
     const app = await renderApp({ path: '/foods' });
     await screen.findByText('Vegetables');
@@ -49,7 +55,7 @@ describe('search', () => {
 
     await fillField(SEARCH_LABEL, 'scallion');
 
-    expect(await screen.findByText('Also “scallion”')).toBeVisible();
+    expect(await screen.findByText('Matches “scallion”')).toBeVisible();
   });
 
   it('shows the offline state before the first download', async () => {

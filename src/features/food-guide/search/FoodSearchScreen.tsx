@@ -49,7 +49,7 @@ function SearchResults({ index, query }: { index: FoodIndex; query: string }) {
       <ListGroup>
         {foods.map((food) => {
           const alias = findMatchingAlias(food, query);
-          const subtitle = alias && `Also “${alias}”`;
+          const subtitle = alias && `Matches “${alias}”`;
           return (
             <FoodRow key={food.name} index={index} flags={flags} food={food} subtitle={subtitle} />
           );

@@ -25,9 +25,12 @@ export function listRecentFoods(index: FoodIndex, mealsNewestFirst: readonly Mea
   return listStatedFoods(index, mealsNewestFirst).slice(0, RECENT_FOOD_COUNT);
 }
 
-/** Returns the alias that explains a result whose own name lacks `query`. */
-export function findMatchingAlias(food: Food, query: string): string | undefined {
+/** Returns the alias that explains a result when no word of its own name starts with `query`. */
+export function findMatchingAlias(
+  food: Pick<Food, 'name' | 'aliases'>,
+  query: string,
+): string | undefined {
   const phrase = normalizePhrase(query);
-  const hasPhrase = (name: string) => normalizePhrase(name).includes(phrase);
-  return hasPhrase(food.name) ? undefined : food.aliases.find(hasPhrase);
+  const isMatch = (name: string) => ` ${normalizePhrase(name)}`.includes(` ${phrase}`);
+  return isMatch(food.name) ? undefined : food.aliases.find(isMatch);
 }
