@@ -15,13 +15,14 @@ import {
   Text,
   type Tone,
 } from '@/design-system';
-import { containsTrigger, getMealArtwork, resolveContents, useCatalog } from '@/features/foods';
+import { getMealArtwork, useCatalog } from '@/features/foods';
 import { useLocalQuery } from '@/sync';
 import { formatRelativeDate, formatTime } from '@/time/format';
 import { addCalendarDays, getLocalDate } from '@/time/localDate';
 import { useToday } from '@/time/useClock';
 
 import {
+  createFoodMatcher,
   FLARE_WINDOW_HOURS,
   type FoodHistory,
   type MealCounts,
@@ -95,11 +96,11 @@ export function HistorySection({ food, onOpenMeal }: HistorySectionProps) {
   const today = useToday();
   const [period, setPeriod] = useState('recent');
   const fromDate = period === 'all' ? undefined : addCalendarDays(today, 1 - RECENT_DAY_COUNT);
-  const hasFood = (meal: Meal) => containsTrigger(index, resolveContents(index, meal), food.name);
   const { data: history, isPlaceholderData } = useLocalQuery({
     key: ['food-history', catalog?.version, food.name, fromDate, today],
     collections: ['meals', 'flares'],
-    read: (records) => readFoodHistory(records, hasFood, { fromDate, toDate: today }),
+    read: (records) =>
+      readFoodHistory(records, createFoodMatcher(index, food.name), { fromDate, toDate: today }),
     shouldKeepPrevious: true,
   });
 

@@ -1,9 +1,10 @@
 import type { Meal } from '@/api';
+import { containsTrigger, type FoodIndex, type MealText, resolveContents } from '@/features/foods';
 import type { RecordStore } from '@/sync';
 import { addCalendarDays, HOUR_MS, type LocalDate } from '@/time/localDate';
 
 export const FLARE_WINDOW_HOURS = 24;
-const PAGE_DAY_COUNT = 10;
+const PAGE_DAY_COUNT = 45;
 const RECENT_MEAL_COUNT = 3;
 
 export interface MealCounts {
@@ -17,6 +18,18 @@ export interface FoodHistory {
   withoutFood: MealCounts;
   /** The latest meals with the food, newest first. */
   recentMeals: Meal[];
+}
+
+/** The returned function resolves each distinct meal once, since most meals are repeats. */
+export function createFoodMatcher(index: FoodIndex, foodName: string): (meal: MealText) => boolean {
+  const resultByKey = new Map<string, boolean>();
+  return (meal) => {
+    const key = JSON.stringify([meal.name, meal.ingredients, meal.excludedIngredients]);
+    const hasFood =
+      resultByKey.get(key) ?? containsTrigger(index, resolveContents(index, meal), foodName);
+    resultByKey.set(key, hasFood);
+    return hasFood;
+  };
 }
 
 function isFollowedByFlare(meal: Meal, flareTimesMs: number[]): boolean {
