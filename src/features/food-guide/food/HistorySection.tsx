@@ -4,16 +4,14 @@ import type { Food, Meal } from '@/api';
 import {
   Card,
   Column,
+  CountBar,
   formatCount,
   ListGroup,
   ListRow,
   ListSkeleton,
-  ProgressBar,
-  Row,
   Section,
   SegmentedControl,
   Text,
-  type Tone,
 } from '@/design-system';
 import { getMealArtwork, useCatalog } from '@/features/foods';
 import { useLocalQuery } from '@/sync';
@@ -25,7 +23,6 @@ import {
   createFoodMatcher,
   FLARE_WINDOW_HOURS,
   type FoodHistory,
-  type MealCounts,
   readFoodHistory,
 } from './foodHistory';
 
@@ -36,21 +33,6 @@ const PERIODS = [
 ];
 // With fewer meals on either side, one flare would swing a bar by a quarter or more.
 const MIN_COMPARED_MEAL_COUNT = 5;
-
-function CountBar({ label, counts, tone }: { label: string; counts: MealCounts; tone: Tone }) {
-  const { followedCount, mealCount } = counts;
-  return (
-    <Column gap="xs">
-      <Row gap="sm">
-        <Text variant="caption" color="secondary" isFlexible>
-          {label}
-        </Text>
-        <Text variant="captionStrong">{`${followedCount} of ${mealCount}`}</Text>
-      </Row>
-      <ProgressBar label={label} fraction={followedCount / mealCount} tone={tone} />
-    </Column>
-  );
-}
 
 function HistorySummary({ food, history }: { food: Food; history: FoodHistory }) {
   const { withFood, withoutFood } = history;
@@ -75,8 +57,18 @@ function HistorySummary({ food, history }: { food: Food; history: FoodHistory })
       </Column>
       {isComparable && (
         <>
-          <CountBar label={`After meals with ${food.name}`} counts={withFood} tone="experiment" />
-          <CountBar label="After other meals" counts={withoutFood} tone="unknown" />
+          <CountBar
+            label={`After meals with ${food.name}`}
+            count={withFood.followedCount}
+            totalCount={withFood.mealCount}
+            tone="experiment"
+          />
+          <CountBar
+            label="After other meals"
+            count={withoutFood.followedCount}
+            totalCount={withoutFood.mealCount}
+            tone="unknown"
+          />
           <Text variant="caption" color="secondary">
             {"Counts don't show a cause. Stress and other foods play a part too."}
           </Text>
