@@ -1,7 +1,7 @@
 export { Artwork, FramedArtwork } from './components/Artwork';
 export { Badge } from './components/Badge';
 export { type Action, Button, IconButton } from './components/Button';
-export { Callout, Card } from './components/Card';
+export { Callout, Card, OfflineCallout } from './components/Card';
 export { Chip, ChipGroup } from './components/Chip';
 export { CountBar } from './components/CountBar';
 export { closeDialog, confirmAction, confirmDiscard, DialogHost } from './components/Dialog';

@@ -66,3 +66,7 @@ export function Callout({
     </Card>
   );
 }
+
+export function OfflineCallout(props: Pick<CalloutProps, 'action' | 'children'>) {
+  return <Callout icon="cloud-off" title="You're offline" {...props} />;
+}

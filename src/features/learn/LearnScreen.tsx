@@ -3,11 +3,11 @@ import { useState } from 'react';
 
 import { type Article, zArticle } from '@/api';
 import {
-  Callout,
   Chip,
   Column,
   ListGroup,
   ListSkeleton,
+  OfflineCallout,
   PreviewCard,
   PreviewRow,
   Row,
@@ -71,11 +71,7 @@ export function LearnScreen() {
       <ArticleLoader skeleton={skeleton}>
         {(articles, isOffline) => (
           <>
-            {isOffline && (
-              <Callout icon="cloud-off" title="You're offline">
-                Every article is saved on this phone.
-              </Callout>
-            )}
+            {isOffline && <OfflineCallout>Every article is saved on this phone.</OfflineCallout>}
             <ArticlesByTopic articles={articles} />
             <Text variant="caption" color="secondary">
               {AUTHORSHIP_NOTE}

@@ -4,6 +4,7 @@ import {
   Callout,
   Column,
   formatList,
+  OfflineCallout,
   Screen,
   Skeleton,
   spacing,
@@ -91,9 +92,7 @@ export function MealIdeasScreen() {
       {(library, isOffline) => (
         <Screen title={TITLE}>
           {isOffline && (
-            <Callout icon="cloud-off" title="You're offline">
-              These ideas come from the recipes saved on this phone.
-            </Callout>
+            <OfflineCallout>These ideas come from the recipes saved on this phone.</OfflineCallout>
           )}
           <DailyIdeas library={library} />
         </Screen>

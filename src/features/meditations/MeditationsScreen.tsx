@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 
 import type { MeditationSession } from '@/api';
 import {
-  Callout,
   ListGroup,
   ListSkeleton,
+  OfflineCallout,
   PreviewCard,
   PreviewRow,
   Screen,
@@ -66,11 +66,7 @@ export function MeditationsScreen() {
     <SessionLoader title={TITLE} skeleton={skeleton}>
       {([firstSession, ...otherSessions]) => (
         <Screen title={TITLE}>
-          {!isOnline && (
-            <Callout icon="cloud-off" title="You're offline">
-              Downloaded sessions still play.
-            </Callout>
-          )}
+          {!isOnline && <OfflineCallout>Downloaded sessions still play.</OfflineCallout>}
           {firstSession && <SessionPreview session={firstSession} isFeatured />}
           <SessionSection
             title="Through the day"

@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 
 import { describeError, NetworkError } from '@/api';
-import { Button, Callout, Column } from '@/design-system';
+import { Button, Callout, Column, OfflineCallout } from '@/design-system';
 import { openPaywall, useSubscription } from '@/features/subscription';
 import { useIsOnline } from '@/sync';
 
@@ -9,9 +9,7 @@ import { useRefreshPatterns } from './usePatternAnalysis';
 
 function RefreshFailure({ error }: { error: Error }) {
   return error instanceof NetworkError ? (
-    <Callout icon="cloud-off" title="You're offline">
-      Refreshing patterns needs a connection.
-    </Callout>
+    <OfflineCallout>Refreshing patterns needs a connection.</OfflineCallout>
   ) : (
     <Callout tone="high" icon="error-outline" title="Couldn't refresh patterns">
       {describeError(error)}

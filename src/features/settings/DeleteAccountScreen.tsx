@@ -10,6 +10,7 @@ import {
   Intro,
   ListGroup,
   ListRow,
+  OfflineCallout,
   Screen,
 } from '@/design-system';
 import { useSession } from '@/features/accounts';
@@ -39,11 +40,7 @@ export function DeleteAccountScreen() {
 
   const footer = (
     <Column gap="sm">
-      {!isOnline && (
-        <Callout icon="cloud-off" title="You're offline">
-          Deleting your account needs a connection.
-        </Callout>
-      )}
+      {!isOnline && <OfflineCallout>Deleting your account needs a connection.</OfflineCallout>}
       {isOnline && deletion.error && (
         <Callout tone="high" title="The deletion wasn't confirmed">
           {describeError(deletion.error)}

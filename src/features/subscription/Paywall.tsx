@@ -9,6 +9,7 @@ import {
   FramedArtwork,
   ListGroup,
   ListRow,
+  OfflineCallout,
   Screen,
   Section,
   SegmentedControl,
@@ -68,9 +69,9 @@ export function Paywall({ feature }: { feature: PaidFeature }) {
   return (
     <Screen title="Lovage Plus" footer={footer}>
       {isOffline && (
-        <Callout icon="cloud-off" title="You're offline">
+        <OfflineCallout>
           If you have Lovage Plus, it unlocks as soon as you reconnect.
-        </Callout>
+        </OfflineCallout>
       )}
       <Column gap="sm" align="center">
         <FramedArtwork name={featured.artwork} size="hero" tint="mint" />

@@ -2,7 +2,16 @@ import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 
 import { NetworkError, summarizeExperiment } from '@/api';
-import { Button, Callout, Card, Column, Skeleton, spacing, Text } from '@/design-system';
+import {
+  Button,
+  Callout,
+  Card,
+  Column,
+  OfflineCallout,
+  Skeleton,
+  spacing,
+  Text,
+} from '@/design-system';
 import { useUserData } from '@/sync';
 
 import type { ExperimentDetails } from '../experimentDetails';
@@ -39,9 +48,9 @@ function SummaryText({ experiment }: { experiment: ExperimentDetails }) {
   }
   const retryAction = { label: 'Try again', onPress: () => void query.refetch() };
   return query.error instanceof NetworkError ? (
-    <Callout icon="cloud-off" title="You're offline" action={retryAction}>
+    <OfflineCallout action={retryAction}>
       The written summary needs a connection. It won&apos;t change your result.
-    </Callout>
+    </OfflineCallout>
   ) : (
     <Callout title="The summary didn't load" action={retryAction}>
       It won&apos;t change your result.

@@ -6,6 +6,7 @@ import {
   Chip,
   ChipGroup,
   Column,
+  OfflineCallout,
   Screen,
   Skeleton,
   spacing,
@@ -32,9 +33,7 @@ function PlaybackNotice({ session }: SessionProps) {
   const isStreamed = useDownload(session)?.state === 'absent';
   if (isStreamed && !isOnline) {
     return (
-      <Callout icon="cloud-off" title="You're offline">
-        {"This session isn't downloaded, so it needs a connection."}
-      </Callout>
+      <OfflineCallout>{"This session isn't downloaded, so it needs a connection."}</OfflineCallout>
     );
   }
   if (state !== 'failed') return null;

@@ -3,8 +3,8 @@ import { router, useFocusEffect, useIsFocused } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 
 import {
-  Callout,
   IconButton,
+  OfflineCallout,
   playSaveHaptic,
   Screen,
   SegmentedControl,
@@ -111,9 +111,7 @@ export function CameraStep({ kind, onKindChange, onPhoto }: CameraStepProps) {
       }
     >
       {!isOnline && (
-        <Callout icon="cloud-off" title="You're offline">
-          Take the photo now, and check it once you reconnect.
-        </Callout>
+        <OfflineCallout>Take the photo now, and check it once you reconnect.</OfflineCallout>
       )}
       {renderCamera()}
     </Screen>
