@@ -1,1 +1,2 @@
+export { buildHowItWorksAction } from './howItWorksAction';
 export { CreditsScreen, DisclaimerScreen, HowItWorksScreen, PrivacyScreen } from './screens';

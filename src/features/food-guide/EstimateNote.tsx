@@ -1,6 +1,5 @@
-import { router } from 'expo-router';
-
 import { Button, Column, Text } from '@/design-system';
+import { buildHowItWorksAction } from '@/features/about';
 
 export function EstimateNote() {
   return (
@@ -8,11 +7,7 @@ export function EstimateNote() {
       <Text variant="caption" color="secondary">
         Levels are model-compiled estimates from general published guidance, not laboratory results.
       </Text>
-      <Button
-        variant="link"
-        label="How this works"
-        onPress={() => router.push('/how-it-works?topic=levels')}
-      />
+      <Button variant="link" {...buildHowItWorksAction('levels')} />
     </Column>
   );
 }

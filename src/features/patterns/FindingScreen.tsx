@@ -19,6 +19,7 @@ import {
   StateMessage,
   Text,
 } from '@/design-system';
+import { buildHowItWorksAction } from '@/features/about';
 import { useCatalog } from '@/features/foods';
 import { type LogRequest, LogSheet } from '@/features/journal';
 import { describeTrigger, STATUS_LABELS, STATUS_TONES } from '@/features/triggers';
@@ -34,7 +35,6 @@ import {
   formatDelay,
   formatHeadline,
 } from './labels';
-import { openHowItWorks } from './navigation';
 import { usePatternAnalysis } from './usePatternAnalysis';
 import { useSubjectActions } from './useSubjectActions';
 
@@ -121,7 +121,7 @@ function FindingDetails({
         </Section>
       )}
       <FindingMeals finding={finding} onOpenEntry={setLogRequest} />
-      <Button variant="text" icon="help-outline" label="How this works" onPress={openHowItWorks} />
+      <Button variant="text" icon="help-outline" {...buildHowItWorksAction('patterns')} />
       <LogSheet request={logRequest} onClose={() => setLogRequest(null)} />
     </Screen>
   );

@@ -8,6 +8,7 @@ import {
   Text,
   TextCard,
 } from '@/design-system';
+import { buildHowItWorksAction } from '@/features/about';
 import { useToday } from '@/time/useClock';
 
 import {
@@ -19,7 +20,6 @@ import {
 import { FindingCard } from './FindingCard';
 import { listFoodFindings } from './findings';
 import { describeAnalysisDate, describeCoverage } from './labels';
-import { openHowItWorks } from './navigation';
 import { RefreshPatternsButton } from './RefreshPatternsButton';
 import { usePatternAnalysis } from './usePatternAnalysis';
 
@@ -74,7 +74,7 @@ export function PatternsScreen() {
         />
       )}
       {analysis && <AnalysisResults analysis={analysis} />}
-      <Button variant="text" icon="help-outline" label="How this works" onPress={openHowItWorks} />
+      <Button variant="text" icon="help-outline" {...buildHowItWorksAction('patterns')} />
     </Screen>
   );
 }

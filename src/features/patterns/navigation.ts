@@ -9,7 +9,3 @@ export function openPatterns(): void {
 export function openFinding({ name }: PatternFinding): void {
   router.push({ pathname: '/patterns/[name]', params: { name } });
 }
-
-export function openHowItWorks(): void {
-  router.push({ pathname: '/how-it-works', params: { topic: 'patterns' } });
-}

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
@@ -18,6 +17,7 @@ import {
   type Tone,
   Touchable,
 } from '@/design-system';
+import { buildHowItWorksAction } from '@/features/about';
 import { useCatalog } from '@/features/foods';
 import { openPaywall } from '@/features/subscription';
 import type { Draft } from '@/sync';
@@ -33,10 +33,7 @@ const BAND_TONES: Record<RiskScore['band'], Tone> = {
 };
 const MAX_RING_DIAMETER = 148;
 
-const EXPLAIN_ACTION: Action = {
-  label: 'How this works',
-  onPress: () => router.push('/how-it-works?topic=risk'),
-};
+const EXPLAIN_ACTION = buildHowItWorksAction('risk');
 
 interface RiskLayoutProps {
   fraction?: number;

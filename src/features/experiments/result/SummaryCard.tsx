@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { router } from 'expo-router';
 
 import { NetworkError, summarizeExperiment } from '@/api';
 import {
@@ -12,6 +11,7 @@ import {
   spacing,
   Text,
 } from '@/design-system';
+import { buildHowItWorksAction } from '@/features/about';
 import { useUserData } from '@/sync';
 
 import type { ExperimentDetails } from '../experimentDetails';
@@ -71,11 +71,7 @@ export function SummaryCard({ experiment }: { experiment: ExperimentDetails }) {
       ) : (
         <SummaryText experiment={experiment} />
       )}
-      <Button
-        variant="link"
-        label="How this works"
-        onPress={() => router.push('/how-it-works?topic=verdict')}
-      />
+      <Button variant="link" {...buildHowItWorksAction('verdict')} />
     </Card>
   );
 }

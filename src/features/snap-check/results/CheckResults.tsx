@@ -11,6 +11,7 @@ import {
   Screen,
   Section,
 } from '@/design-system';
+import { buildHowItWorksAction } from '@/features/about';
 import { useCatalog } from '@/features/foods';
 import { type LogRequest, LogSheet } from '@/features/journal';
 
@@ -101,12 +102,7 @@ export function CheckResults({ check }: { check: FodmapCheck }) {
           onPress={() => setSheet({ type: 'form' })}
         />
       )}
-      <Callout
-        action={{
-          label: 'How this works',
-          onPress: () => router.push('/how-it-works?topic=levels'),
-        }}
-      >
+      <Callout action={buildHowItWorksAction('levels')}>
         Levels are estimates for a usual recipe and portion. This is not an allergy check.
       </Callout>
 
