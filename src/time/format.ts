@@ -1,6 +1,12 @@
 /** Dates and times as users see them, in the device's locale. */
 
-import { countDaysBetween, type LocalDate, shiftToWallClock, type TimeOfDay } from './localDate';
+import {
+  countDaysBetween,
+  getLocalDate,
+  type LocalDate,
+  shiftToWallClock,
+  type TimeOfDay,
+} from './localDate';
 
 const FORMATS = {
   time: { hour: 'numeric', minute: '2-digit' },
@@ -44,6 +50,16 @@ export function formatRelativeDate(date: LocalDate, today: LocalDate): string {
   if (dayCount === 1) return 'Tomorrow';
   const isSameYear = date.slice(0, 4) === today.slice(0, 4);
   return formatDate(date, isSameYear ? 'shortWithWeekday' : 'shortWithYear');
+}
+
+/** Returns, for example, "Yesterday, 20:15", at `utcOffsetMinutes` or in the device's zone. */
+export function formatRelativeDateTime(
+  time: Date | string,
+  today: LocalDate,
+  utcOffsetMinutes?: number,
+): string {
+  const date = formatRelativeDate(getLocalDate(time, utcOffsetMinutes), today);
+  return `${date}, ${formatTime(time, utcOffsetMinutes)}`;
 }
 
 // Hermes has no Intl.DateTimeFormat.prototype.formatRange.

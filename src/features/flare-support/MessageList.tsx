@@ -4,8 +4,7 @@ import type { Flare, FlareSupportMessage } from '@/api';
 import { Badge, Row, spacing, Text } from '@/design-system';
 import { buildRedFlagPrompt, findRedFlags } from '@/features/safety';
 import { getSeverityTone } from '@/features/symptoms';
-import { formatRelativeDate, formatTime } from '@/time/format';
-import { getLocalDate } from '@/time/localDate';
+import { formatRelativeDateTime } from '@/time/format';
 import { useToday } from '@/time/useClock';
 
 import { PendingReplyBubble, RedFlagBubble, StoredBubble, UserBubble } from './MessageBubbles';
@@ -14,12 +13,12 @@ import type { Conversation } from './useConversation';
 import { useScrollAnchor } from './useScrollAnchor';
 
 function FlareCaption({ flare: { startedAt, utcOffsetMinutes, severity } }: { flare: Flare }) {
-  const date = formatRelativeDate(getLocalDate(startedAt, utcOffsetMinutes), useToday());
+  const today = useToday();
   return (
     <Row isWrapping gap="sm" justify="center">
       <Badge label={`Flare · ${severity} of 10`} tone={getSeverityTone(severity)} />
       <Text variant="caption" color="secondary">
-        {date}, {formatTime(startedAt, utcOffsetMinutes)}
+        {formatRelativeDateTime(startedAt, today, utcOffsetMinutes)}
       </Text>
     </Row>
   );

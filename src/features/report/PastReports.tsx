@@ -3,13 +3,13 @@ import { router } from 'expo-router';
 import type { Report } from '@/api';
 import { ListGroup, ListRow, ListSkeleton, Section } from '@/design-system';
 import { useRecords } from '@/sync';
-import { formatRelativeDate, formatTime } from '@/time/format';
-import { getLocalDate, type LocalDate } from '@/time/localDate';
+import { formatRelativeDateTime } from '@/time/format';
+import type { LocalDate } from '@/time/localDate';
 
 import { formatRange } from './dateRange';
 
 function describeReport({ createdAt, pdfKey }: Report, today: LocalDate): string {
-  const time = `${formatRelativeDate(getLocalDate(createdAt), today)}, ${formatTime(createdAt)}`;
+  const time = formatRelativeDateTime(createdAt, today);
   return pdfKey ? time : `${time} · Not backed up yet`;
 }
 

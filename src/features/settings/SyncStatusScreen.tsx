@@ -2,8 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 
 import { Button, ListGroup, ListRow, Screen, Section, showToast } from '@/design-system';
 import { useSyncState, useUserData } from '@/sync';
-import { formatRelativeDate, formatTime } from '@/time/format';
-import { getLocalDate } from '@/time/localDate';
+import { formatRelativeDateTime } from '@/time/format';
 import { useToday } from '@/time/useClock';
 
 import { FailedItemCard } from './FailedItemCard';
@@ -37,7 +36,7 @@ export function SyncStatusScreen() {
             <ListRow
               icon="schedule"
               title="Last synced"
-              value={`${formatRelativeDate(getLocalDate(lastSyncedAt), today)}, ${formatTime(lastSyncedAt)}`}
+              value={formatRelativeDateTime(lastSyncedAt, today)}
             />
           )}
         </ListGroup>

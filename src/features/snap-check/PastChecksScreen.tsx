@@ -19,8 +19,8 @@ import {
 } from '@/design-system';
 import { SubscriptionGate } from '@/features/subscription';
 import { useLocalQuery } from '@/sync';
-import { formatRelativeDate, formatTime } from '@/time/format';
-import { getLocalDate, type LocalDate } from '@/time/localDate';
+import { formatRelativeDateTime } from '@/time/format';
+import type { LocalDate } from '@/time/localDate';
 import { useToday } from '@/time/useClock';
 
 import { CHECK_KINDS } from './checkKinds';
@@ -38,8 +38,7 @@ function describeItems(check: FodmapCheck): string {
 function PastCheckRow({ check, today }: { check: FodmapCheck; today: LocalDate }) {
   const styles = useStyles();
   const deleteCheck = useDeleteCheck();
-  const date = formatRelativeDate(getLocalDate(check.createdAt), today);
-  const time = `${date}, ${formatTime(check.createdAt)}`;
+  const time = formatRelativeDateTime(check.createdAt, today);
   return (
     <Row style={styles.card}>
       <Touchable onPress={() => router.push(`/snap-check/${check.id}`)} style={styles.link}>

@@ -1,7 +1,6 @@
 import { Button, Callout, StateMessage } from '@/design-system';
 import type { Position } from '@/services/location';
-import { formatRelativeDate, formatTime } from '@/time/format';
-import { getLocalDate } from '@/time/localDate';
+import { formatRelativeDateTime } from '@/time/format';
 import { useToday } from '@/time/useClock';
 
 import { ToiletList, ToiletListSkeleton } from './ToiletList';
@@ -35,11 +34,10 @@ export function SavedResults({ origin, isOffline, onRetry }: SavedResultsProps) 
       </StateMessage>
     );
   }
-  const date = formatRelativeDate(getLocalDate(saved.fetchedAt), today);
   return (
     <>
       <Callout icon="cloud-off" title={title}>
-        {`Last results: ${date}, ${formatTime(saved.fetchedAt)}`}
+        {`Last results: ${formatRelativeDateTime(saved.fetchedAt, today)}`}
       </Callout>
       <ToiletList list={saved.list} origin={origin} isSaved />
     </>

@@ -15,8 +15,8 @@ import {
 } from '@/design-system';
 import { getMealArtwork, useCatalog } from '@/features/foods';
 import { useLocalQuery } from '@/sync';
-import { formatRelativeDate, formatTime } from '@/time/format';
-import { addCalendarDays, getLocalDate } from '@/time/localDate';
+import { formatRelativeDateTime } from '@/time/format';
+import { addCalendarDays } from '@/time/localDate';
 import { useToday } from '@/time/useClock';
 
 import {
@@ -96,11 +96,6 @@ export function HistorySection({ food, onOpenMeal }: HistorySectionProps) {
     shouldKeepPrevious: true,
   });
 
-  function formatMealTime({ eatenAt, utcOffsetMinutes }: Meal): string {
-    const date = formatRelativeDate(getLocalDate(eatenAt, utcOffsetMinutes), today);
-    return `${date} · ${formatTime(eatenAt, utcOffsetMinutes)}`;
-  }
-
   return (
     <Section title="Your history" detail={isPlaceholderData ? 'Counting…' : undefined}>
       <SegmentedControl label="Period" options={PERIODS} value={period} onChange={setPeriod} />
@@ -112,7 +107,7 @@ export function HistorySection({ food, onOpenMeal }: HistorySectionProps) {
               key={meal.id}
               artwork={getMealArtwork(index, meal)}
               title={meal.name}
-              subtitle={formatMealTime(meal)}
+              subtitle={formatRelativeDateTime(meal.eatenAt, today, meal.utcOffsetMinutes)}
               onPress={() => onOpenMeal(meal)}
             />
           ))}
