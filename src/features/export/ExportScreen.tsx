@@ -2,7 +2,7 @@ import { useLocales } from 'expo-localization';
 import { useState } from 'react';
 
 import { Callout, Intro, Screen, Section, SelectCard } from '@/design-system';
-import { readLogEntries } from '@/features/journal';
+import { LOG_COLLECTIONS, readLogEntries } from '@/features/journal';
 import { useServices } from '@/services';
 import { useLocalQuery, useUserData } from '@/sync';
 import { useToday } from '@/time/useClock';
@@ -10,8 +10,6 @@ import { useToday } from '@/time/useClock';
 import { buildAccountJson } from './accountJson';
 import { FileButtons } from './FileButtons';
 import { buildJournalCsv } from './journalCsv';
-
-const LOG_COLLECTIONS = ['meals', 'flares', 'stress-entries'] as const;
 
 function useIsJournalEmpty(): boolean | undefined {
   return useLocalQuery({

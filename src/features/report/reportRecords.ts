@@ -4,7 +4,7 @@ import {
   type ExperimentDetails,
   readExperiments,
 } from '@/features/experiments';
-import { type LogEntry, readLogEntries } from '@/features/journal';
+import { LOG_COLLECTIONS, type LogEntry, readLogEntries } from '@/features/journal';
 import type { RecordStore } from '@/sync';
 
 import type { DateRange } from './dateRange';
@@ -23,9 +23,7 @@ export interface ReportRecords {
 
 /** The collections that `readReportRecords` reads, for `useLocalQuery`. */
 export const REPORT_COLLECTIONS = [
-  'meals',
-  'flares',
-  'stress-entries',
+  ...LOG_COLLECTIONS,
   'flare-support-messages',
   ...EXPERIMENT_COLLECTIONS,
 ] as const;
