@@ -1,4 +1,5 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { type Services, useServices } from '.';
 import type { PermissionService, PermissionState } from './permissions';
@@ -29,4 +30,22 @@ export function usePermission(owner: PermissionOwner): Permission {
   }
 
   return { permission, requestPermission };
+}
+
+/**
+ * Requests an undetermined permission, and returns undefined until the user has answered. It
+ * requests only once, since a first refusal on Android leaves the permission undetermined.
+ */
+export function useRequestedPermission(owner: PermissionOwner): PermissionState | undefined {
+  const { permission, requestPermission } = usePermission(owner);
+  const {
+    mutate: startRequest,
+    isIdle,
+    isPending,
+  } = useMutation({ mutationFn: requestPermission });
+  const shouldRequest = permission === 'undetermined' && isIdle;
+  useEffect(() => {
+    if (shouldRequest) startRequest();
+  }, [shouldRequest, startRequest]);
+  return shouldRequest || isPending ? undefined : permission;
 }

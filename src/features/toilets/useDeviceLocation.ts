@@ -1,10 +1,8 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useServices } from '@/services';
 import type { LocationFix } from '@/services/location';
-import type { PermissionState } from '@/services/permissions';
-import { usePermission } from '@/services/usePermission';
+import { useRequestedPermission } from '@/services/usePermission';
 
 // Android's quick settings switch location on without moving the app to the background.
 const ENABLED_POLL_INTERVAL_MS = 2000;
@@ -21,26 +19,11 @@ export interface DeviceLocation {
   refreshFix: () => void;
 }
 
-/** Requests an undetermined permission once. Returns undefined until the user has answered. */
-function useRequestedPermission(): PermissionState | undefined {
-  const { permission, requestPermission } = usePermission('location');
-  const {
-    mutate: startRequest,
-    isIdle,
-    isPending,
-  } = useMutation({ mutationFn: requestPermission });
-  const shouldRequest = permission === 'undetermined' && isIdle;
-  useEffect(() => {
-    if (shouldRequest) startRequest();
-  }, [shouldRequest, startRequest]);
-  return shouldRequest || isPending ? undefined : permission;
-}
-
 /** Returns the last known fix and then the current one, again on each return to the foreground. */
 export function useDeviceLocation(): DeviceLocation {
   const { location } = useServices();
   const queryClient = useQueryClient();
-  const permission = useRequestedPermission();
+  const permission = useRequestedPermission('location');
   const { data: isEnabled } = useQuery({
     queryKey: ['location', 'enabled'],
     queryFn: () => location.isEnabled(),

@@ -2,17 +2,17 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { SubscriptionGate } from '@/features/subscription';
+import { useRequestedPermission } from '@/services/usePermission';
 
 import type { CheckKind } from '../checkKinds';
 import { AnalysisStep } from './AnalysisStep';
 import { CameraStep } from './CameraStep';
-import { useCameraPermissionPrompt } from './useCameraPermissionPrompt';
 import { usePhotoAnalysis } from './usePhotoAnalysis';
 
 function CaptureSteps() {
   const [kind, setKind] = useState<CheckKind>('menu');
   const { analysis, startAnalysis } = usePhotoAnalysis((id) => router.push(`/snap-check/${id}`));
-  useCameraPermissionPrompt();
+  useRequestedPermission('camera');
 
   if (analysis) return <AnalysisStep {...analysis} />;
   return (
