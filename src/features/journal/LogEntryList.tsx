@@ -75,14 +75,14 @@ function PhotoIndicator({ meal }: { meal: Meal }) {
 
 function LogEntryRow({ entry, onPress }: { entry: LogEntry; onPress: () => void }) {
   const styles = useStyles();
-  const deleteLog = useDeleteLog();
   const { collection, record } = entry;
+  const deleteLog = useDeleteLog(collection);
   const { index } = useCatalog();
   const artwork =
     collection === 'meals' ? getMealArtwork(index, record) : LOG_KINDS[collection].artwork;
   const { title, details } = describeEntry(entry);
   const subtitle = details.filter(Boolean).join(' · ');
-  const deleteEntry = () => deleteLog({ collection, id: record.id });
+  const deleteEntry = () => deleteLog(record.id);
 
   return (
     <Swipeable

@@ -24,7 +24,7 @@ export function LogFormSheet({
   onSave,
   ...sheetProps
 }: LogFormSheetProps) {
-  const deleteLog = useDeleteLog();
+  const deleteLog = useDeleteLog(collection);
   const { label, artwork } = LOG_KINDS[collection];
   const noun = label.toLowerCase();
   const footer = (
@@ -35,7 +35,7 @@ export function LogFormSheet({
           color="high"
           label={`Delete ${noun}`}
           onPress={() => {
-            deleteLog({ collection, id });
+            deleteLog(id);
             sheetProps.onClose();
           }}
         />

@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { playSaveHaptic, showToast } from '@/design-system';
+import { playSaveHaptic } from '@/design-system';
 import { useServices } from '@/services';
-import { type DeletedRecords, type Draft, type SaveOptions, useUserData } from '@/sync';
+import { type Draft, type SaveOptions, useUndoableDelete, useUserData } from '@/sync';
 
 import { LOG_KINDS, type LogCollection } from './logEntries';
 
@@ -25,16 +25,6 @@ export function useSaveLog<Name extends LogCollection>(
 }
 
 /** Returns a function that deletes an entry and offers to undo it. */
-export function useDeleteLog(): (entry: { collection: LogCollection; id: string }) => void {
-  const { records } = useUserData();
-  const restore = useMutation({
-    mutationFn: (deleted: DeletedRecords) => records.restoreRecords(deleted),
-  });
-  return useMutation({
-    mutationFn: async ({ collection, id }: { collection: LogCollection; id: string }) => {
-      const deleted = await records.deleteRecord(collection, id);
-      const undoAction = { label: 'Undo', onPress: () => restore.mutate(deleted) };
-      showToast(`${LOG_KINDS[collection].label} deleted`, undoAction);
-    },
-  }).mutate;
+export function useDeleteLog(collection: LogCollection): (id: string) => void {
+  return useUndoableDelete(collection, `${LOG_KINDS[collection].label} deleted`);
 }

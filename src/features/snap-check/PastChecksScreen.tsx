@@ -18,7 +18,7 @@ import {
   Touchable,
 } from '@/design-system';
 import { SubscriptionGate } from '@/features/subscription';
-import { useLocalQuery } from '@/sync';
+import { useLocalQuery, useUndoableDelete } from '@/sync';
 import { formatRelativeDateTime } from '@/time/format';
 import type { LocalDate } from '@/time/localDate';
 import { useToday } from '@/time/useClock';
@@ -26,7 +26,6 @@ import { useToday } from '@/time/useClock';
 import { CHECK_KINDS } from './checkKinds';
 import { CheckThumbnail } from './CheckThumbnail';
 import { isUnconfirmedPlate } from './items/itemText';
-import { useDeleteCheck } from './useDeleteCheck';
 
 const PAGE_SIZE = 20;
 
@@ -37,7 +36,7 @@ function describeItems(check: FodmapCheck): string {
 
 function PastCheckRow({ check, today }: { check: FodmapCheck; today: LocalDate }) {
   const styles = useStyles();
-  const deleteCheck = useDeleteCheck();
+  const deleteCheck = useUndoableDelete('fodmap-checks', 'Check deleted');
   const time = formatRelativeDateTime(check.createdAt, today);
   return (
     <Row style={styles.card}>

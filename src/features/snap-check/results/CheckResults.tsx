@@ -14,19 +14,19 @@ import {
 import { buildHowItWorksAction } from '@/features/about';
 import { useCatalog } from '@/features/foods';
 import { type LogRequest, LogSheet } from '@/features/journal';
+import { useUndoableDelete } from '@/sync';
 
 import { CheckHeading } from '../CheckHeading';
 import { CHECK_KINDS } from '../checkKinds';
-import { hasSameText, type ItemText } from '../items/itemText';
-import { buildMealDraft } from '../items/mealDraft';
-import { groupItems, summarizeResults } from '../items/resultSections';
-import { useCurrentItems } from '../items/useCurrentItems';
-import { useDeleteCheck } from '../useDeleteCheck';
 import { ItemDetailsSheet } from './ItemDetailsSheet';
 import { ItemFormSheet } from './ItemFormSheet';
 import { ItemRow } from './ItemRow';
 import { ResultsSkeleton } from './ResultsSkeleton';
 import { useRemoveItem } from './useRemoveItem';
+import { hasSameText, type ItemText } from '../items/itemText';
+import { buildMealDraft } from '../items/mealDraft';
+import { groupItems, summarizeResults } from '../items/resultSections';
+import { useCurrentItems } from '../items/useCurrentItems';
 
 // The most items that PUT /fodmap-checks/<id> accepts.
 const MAX_ITEM_COUNT = 200;
@@ -43,7 +43,7 @@ function openCamera() {
 export function CheckResults({ check }: { check: FodmapCheck }) {
   const { index: foodIndex } = useCatalog();
   const items = useCurrentItems(check);
-  const deleteCheck = useDeleteCheck();
+  const deleteCheck = useUndoableDelete('fodmap-checks', 'Check deleted');
   const removeItem = useRemoveItem(check);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   if (!items) return <ResultsSkeleton />;
