@@ -1,3 +1,5 @@
+export { setClock } from './clock';
 export { API_URL, mockServer } from './FakeApi';
+export { fillField, pressControl } from './interactions';
 export { buildRecord, getTimestampHoursAgo } from './records';
-export { fillField, pressControl, renderApp, setClock } from './renderApp';
+export { type AppOptions, renderApp } from './renderApp';

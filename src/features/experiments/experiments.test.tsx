@@ -3,6 +3,7 @@ import { http, HttpResponse } from 'msw';
 
 import {
   API_URL,
+  type AppOptions,
   buildRecord,
   fillField,
   pressControl,
@@ -14,7 +15,6 @@ import {
   type ExperimentOptions,
   TRIGGER_SEVERITIES,
 } from '../../../dev/testing/experiments';
-import type { AppOptions } from '../../../dev/testing/renderApp';
 
 const SUMMARY_URL = `${API_URL}/analysis/experiment-summary`;
 const SUMMARY = 'This points to garlic as a trigger.';

@@ -5,6 +5,7 @@ import type { FlareSupportInput, FlareSupportMessage } from '@/api';
 
 import {
   API_URL,
+  type AppOptions,
   buildRecord,
   fillField,
   getTimestampHoursAgo,
@@ -12,7 +13,6 @@ import {
   pressControl,
   renderApp,
 } from '../../../dev/testing';
-import type { AppOptions } from '../../../dev/testing/renderApp';
 
 const SUPPORT_URL = `${API_URL}/analysis/flare-support`;
 const CLINICIAN_LINE = 'See a clinician if it gets worse.';

@@ -3,8 +3,7 @@ import { http, HttpResponse } from 'msw';
 
 import type { Article } from '@/api';
 
-import { API_URL, pressControl, renderApp } from '../../../dev/testing';
-import type { AppOptions } from '../../../dev/testing/renderApp';
+import { API_URL, type AppOptions, pressControl, renderApp } from '../../../dev/testing';
 
 const ARTICLES_URL = `${API_URL}/articles`;
 

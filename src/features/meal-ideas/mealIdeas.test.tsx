@@ -2,9 +2,15 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { http, HttpResponse } from 'msw';
 
-import { API_URL, buildRecord, pressControl, renderApp, setClock } from '../../../dev/testing';
+import {
+  API_URL,
+  type AppOptions,
+  buildRecord,
+  pressControl,
+  renderApp,
+  setClock,
+} from '../../../dev/testing';
 import { buildRecipe } from '../../../dev/testing/recipes';
-import type { AppOptions } from '../../../dev/testing/renderApp';
 
 const RECIPES_URL = `${API_URL}/recipes/daily`;
 const RECIPES = [

@@ -7,9 +7,14 @@ import { http, HttpResponse } from 'msw';
 import { closeDialog } from '@/design-system';
 
 import { fakeAudio } from '../../../dev/fakes/fakeAudio';
-import { API_URL, mockServer, pressControl, renderApp } from '../../../dev/testing';
+import {
+  API_URL,
+  type AppOptions,
+  mockServer,
+  pressControl,
+  renderApp,
+} from '../../../dev/testing';
 import { buildSession } from '../../../dev/testing/meditations';
-import type { AppOptions } from '../../../dev/testing/renderApp';
 
 const SESSION = buildSession();
 const TONE_SESSION = buildSession({
@@ -23,7 +28,7 @@ const AUDIO_URL = `${API_URL}/media/${SESSION.audioKey}`;
 const AUDIO_BYTES = readFileSync('server/src/lovage/content/meditations/audio/before-a-meal.m4a');
 
 const startPlayback = jest.spyOn(fakeAudio, 'startPlayback');
-// A stopped clock keeps fakeAudio from changing the position outside `act`.
+// With a constant `Date.now`, fakeAudio's position changes only on a seek.
 jest.spyOn(Date, 'now').mockReturnValue(new Date().getTime());
 
 function renderPlayer(options?: AppOptions) {

@@ -6,6 +6,7 @@ import type { PatternAnalysis, PatternFinding, PatternSubject } from '@/api';
 
 import {
   API_URL,
+  type AppOptions,
   buildRecord,
   fillField,
   mockServer,
@@ -13,7 +14,6 @@ import {
   renderApp,
   setClock,
 } from '../../../dev/testing';
-import type { AppOptions } from '../../../dev/testing/renderApp';
 
 const PATTERNS_URL = `${API_URL}/analysis/patterns`;
 

@@ -3,10 +3,16 @@ import { http, HttpResponse } from 'msw';
 
 import { type FodmapCheck, zFoodAnalysisInput } from '@/api';
 
-import { API_URL, buildRecord, fillField, pressControl, renderApp } from '../../../dev/testing';
+import {
+  API_URL,
+  type AppOptions,
+  buildRecord,
+  fillField,
+  pressControl,
+  renderApp,
+} from '../../../dev/testing';
 import { buildCheckItem } from '../../../dev/testing/checkItems';
 import type { FakeApi } from '../../../dev/testing/FakeApi';
-import type { AppOptions } from '../../../dev/testing/renderApp';
 
 const RATING_URL = `${API_URL}/analysis/foods`;
 const ONION = buildRecord('triggers', { name: 'onion' });

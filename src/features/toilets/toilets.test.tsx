@@ -10,13 +10,13 @@ import { fakeMaps } from '../../../dev/fakes/fakeMaps';
 import { createFakeSettings } from '../../../dev/fakes/fakeSettings';
 import {
   API_URL,
+  type AppOptions,
   fillField,
   mockServer,
   pressControl,
   renderApp,
   setClock,
 } from '../../../dev/testing';
-import type { AppOptions } from '../../../dev/testing/renderApp';
 import { buildPlace, buildToilet, ORIGIN } from '../../../dev/testing/toilets';
 
 jest.mock('expo-localization', () => ({

@@ -6,9 +6,15 @@ import type { PhotoAnalysisInput } from '@/api';
 import type { CameraService } from '@/services/camera';
 
 import { ANALYSIS_TIMEOUT_MS } from './AnalysisJob';
-import { API_URL, buildRecord, mockServer, pressControl, renderApp } from '../../../../dev/testing';
+import {
+  API_URL,
+  type AppOptions,
+  buildRecord,
+  mockServer,
+  pressControl,
+  renderApp,
+} from '../../../../dev/testing';
 import { buildCheckItem } from '../../../../dev/testing/checkItems';
-import type { AppOptions } from '../../../../dev/testing/renderApp';
 
 const ANALYSIS_URL = `${API_URL}/analysis/photo`;
 const RESULT_HEADLINE = '1 dish looks gentler';
