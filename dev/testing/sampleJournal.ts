@@ -4,6 +4,7 @@ import { getPhase } from '@/features/experiments/schedule';
 import type { RecordStore } from '@/sync';
 import { addCalendarDays, listDates, type LocalDate } from '@/time/localDate';
 
+import { TRIGGER_SEVERITIES } from './experiments';
 import { buildRecord, type TestRecord } from './records';
 
 const MEALS = [
@@ -92,7 +93,7 @@ export function buildSampleTriggers(today: LocalDate): TestRecord[] {
     buildRecord('triggers', { name: 'onion', status: 'suspected' }),
     buildRecord('triggers', { name: 'gos', fodmapGroup: 'gos', status: 'suspected' }),
     buildRecord('triggers', { name: 'oats', status: 'tolerated' }),
-    ...buildSampleExperiment(garlic, addCalendarDays(today, -25), [2, 2, 2, 5, 5, 4, 4]),
+    ...buildSampleExperiment(garlic, addCalendarDays(today, -25), TRIGGER_SEVERITIES),
     ...buildSampleExperiment(lactose, addCalendarDays(today, -12), [3, 2, 2, 2, 3, 2, 2]),
   ];
 }

@@ -72,15 +72,26 @@ describe('ExportScreen', () => {
     ]);
   });
 
-  it('shares every collection as JSON, without the session token', async () => {
+  async function shareJson() {
     const { api, services } = await renderApp({ path: '/export', records });
     await pressControl(/^Everything/, 'radio');
     await pressControl('Share JSON');
+    return { api, json: (await readSharedFile(services)).text };
+  }
 
-    const { text } = await readSharedFile(services);
-    expect(Object.keys(JSON.parse(text).records)).toEqual(COLLECTION_NAMES);
-    expect(JSON.parse(text).records.triggers).toEqual(api.listRecords('triggers'));
-    expect(text).not.toContain(api.session.token);
+  it('shares every collection as JSON', async () => {
+    const { json } = await shareJson();
+    expect(Object.keys(JSON.parse(json).records)).toEqual(COLLECTION_NAMES);
+  });
+
+  it("writes JSON records in the API's shape", async () => {
+    const { api, json } = await shareJson();
+    expect(JSON.parse(json).records.triggers).toEqual(api.listRecords('triggers'));
+  });
+
+  it('omits the session token from the JSON', async () => {
+    const { api, json } = await shareJson();
+    expect(json).not.toContain(api.session.token);
   });
 
   it('confirms a saved file', async () => {

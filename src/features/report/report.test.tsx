@@ -35,9 +35,15 @@ describe('creating a report', () => {
 
     const file = await sharePdf(services);
     const { html } = parseFakePdf(decodeDataUri(file.uri));
-    expect(file.name).toBe('lovage-report-2026-06-01-to-2026-06-30.pdf');
     expect(html).toContain('Risotto');
     expect(html).not.toContain('Paella');
+  });
+
+  it('names the file after its date range', async () => {
+    const { services } = await openReports();
+    await pressControl('Create report');
+
+    expect((await sharePdf(services)).name).toBe('lovage-report-2026-06-01-to-2026-06-30.pdf');
   });
 
   it.each([
@@ -75,9 +81,9 @@ describe('creating a report', () => {
 });
 
 describe("another phone's report", () => {
-  function openReport(pdfKey, respond = () => new HttpResponse('%PDF-1.4')) {
+  function openReport(pdfKey, getResponse = () => new HttpResponse('%PDF-1.4')) {
     const report = buildRecord('reports', { pdfKey });
-    const handlers = [http.get(`${API_URL}/media/${pdfKey}`, respond)];
+    const handlers = [http.get(`${API_URL}/media/${pdfKey}`, getResponse)];
     return openReports({ path: `/report/${report.id}`, records: [report], handlers });
   }
 

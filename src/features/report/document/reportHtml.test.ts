@@ -3,6 +3,7 @@ import { formatTime } from '@/time/format';
 import { addCalendarDays } from '@/time/localDate';
 
 import { buildReportHtml } from './reportHtml';
+import { TRIGGER_SEVERITIES } from '../../../../dev/testing/experiments';
 import { buildRecord } from '../../../../dev/testing/records';
 import {
   buildSampleEntries,
@@ -17,7 +18,6 @@ import { readReportRecords } from '../reportRecords';
 
 const TODAY = '2026-06-30';
 const TIMESTAMP = '2026-06-20T10:00:00Z';
-const TRIGGER_SEVERITIES = [2, 2, 2, 5, 5, 4, 4];
 
 const buildFlare = (fields) => buildRecord('flares', { startedAt: TIMESTAMP, ...fields });
 
