@@ -33,7 +33,7 @@ export function Chat({ flare, messages }: { flare: Flare; messages: FlareSupport
   );
   return (
     <Screen title={SCREEN_TITLE} isScrollable={false} footer={composer}>
-      {/* The first reply lists every shortcut, so only a later one singles any out. */}
+      {/* The first reply lists every shortcut, so only those of a later reply are highlighted. */}
       <ShortcutBar suggestedShortcuts={latestMessage?.replyToId ? latestMessage.shortcuts : []} />
       <MessageList
         flare={flare}

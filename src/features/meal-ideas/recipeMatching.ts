@@ -31,11 +31,13 @@ export function buildRecipeMeal(
   recipe: Recipe,
 ): Pick<Meal, 'name' | 'ingredients' | 'excludedIngredients' | 'source' | 'recipeId'> {
   const ingredients = [...new Set(recipe.ingredients.map(({ name }) => name))];
-  const used = resolveContents(index, { name: '', ingredients });
-  const usedNames = [...used.statedFoods, ...used.usualFoods].map((food) => food.name);
-  const implied = resolveContents(index, { name: recipe.title });
-  const excludedIngredients = [...implied.statedFoods, ...implied.usualFoods]
-    .filter((food) => !food.isDish && !usedNames.includes(food.name))
+  const ingredientContents = resolveContents(index, { name: '', ingredients });
+  const foodNames = [...ingredientContents.statedFoods, ...ingredientContents.usualFoods].map(
+    (food) => food.name,
+  );
+  const titleContents = resolveContents(index, { name: recipe.title });
+  const excludedIngredients = [...titleContents.statedFoods, ...titleContents.usualFoods]
+    .filter((food) => !food.isDish && !foodNames.includes(food.name))
     .map((food) => food.name);
   return {
     name: recipe.title,

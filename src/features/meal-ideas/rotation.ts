@@ -32,13 +32,16 @@ export function pickDailyRecipes(
   shownDates: ShownDates,
   date: LocalDate,
 ): Recipe[] {
-  const ranked = rankRecipes(recipes, shownDates, date);
+  const rankedRecipes = rankRecipes(recipes, shownDates, date);
   const firstOfEachType = MEAL_TYPES.flatMap(
-    (mealType) => ranked.find((recipe) => recipe.mealType === mealType) ?? [],
+    (mealType) => rankedRecipes.find((recipe) => recipe.mealType === mealType) ?? [],
   );
-  const picked = [...new Set([...firstOfEachType, ...ranked])].slice(0, DAILY_IDEA_COUNT);
+  const pickedRecipes = [...new Set([...firstOfEachType, ...rankedRecipes])].slice(
+    0,
+    DAILY_IDEA_COUNT,
+  );
   return MEAL_TYPES.flatMap((mealType) =>
-    recipes.filter((recipe) => recipe.mealType === mealType && picked.includes(recipe)),
+    recipes.filter((recipe) => recipe.mealType === mealType && pickedRecipes.includes(recipe)),
   );
 }
 

@@ -17,7 +17,7 @@ export interface RecipeLibrary {
   triggerNames: string[];
 }
 
-export interface RecipeLibraryQuery {
+interface RecipeLibraryQuery {
   /** Undefined without the catalog too, since a group trigger would then exclude nothing. */
   library: RecipeLibrary | undefined;
   isLoading: boolean;

@@ -108,10 +108,10 @@ function ReportLoader() {
   }
 
   if (report) return <StoredReport report={report} onDelete={confirmDeletion} />;
-  const isWaiting = report === undefined || deletion.isPending || deletion.isSuccess;
+  const isLoading = report === undefined || deletion.isPending || deletion.isSuccess;
   return (
     <Screen title="Report" isScrollable={false}>
-      {isWaiting ? (
+      {isLoading ? (
         <PageSkeleton />
       ) : (
         <StateMessage

@@ -1,7 +1,7 @@
 import type { NearbyToilet, PlaceMatch } from '@/api';
 import type { IconName } from '@/design-system';
 
-export interface ToiletDetail {
+interface ToiletDetail {
   icon: IconName;
   label: string;
 }
@@ -12,7 +12,7 @@ const ACCESSIBILITY_DETAILS = {
   none: { icon: 'not-accessible', label: 'No wheelchair access' },
 } satisfies Record<string, ToiletDetail>;
 
-/** Lists what is known about `toilet`, starting with what could keep a visitor out. */
+/** Lists what is known about `toilet`, access restrictions first. */
 export function listToiletDetails(toilet: NearbyToilet): ToiletDetail[] {
   const { isCustomersOnly, hours, hasFee, feeAmount, accessibility } = toilet;
   const details: ToiletDetail[] = [];

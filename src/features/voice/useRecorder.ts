@@ -6,7 +6,7 @@ import type { SpeechFailure, SpeechSession } from '@/services/speech';
 import { formatLocalTimestamp } from '@/time/localDate';
 
 export const MAX_DURATION_SECONDS = 60;
-export const LEVEL_COUNT = 24;
+const LEVEL_COUNT = 24;
 
 /** Why a recording ended before the user ended it. */
 export type StopReason = SpeechFailure | 'timeLimit';

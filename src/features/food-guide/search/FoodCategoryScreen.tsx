@@ -37,10 +37,10 @@ export function FoodCategoryScreen() {
   const flags = useTriggerFlags();
   const [selectedLevel, setSelectedLevel] = useState<string>();
   const categoryFoods = useMemo(() => listCategoryFoods(index, id), [index, id]);
-  const listFoodsAt = (level: string | undefined) =>
+  const filterFoodsByLevel = (level: string | undefined) =>
     categoryFoods.filter((food) => !level || food.level === level);
-  const foods = listFoodsAt(selectedLevel);
-  const filters = LEVEL_FILTERS.filter(({ level }) => listFoodsAt(level).length > 0);
+  const foods = filterFoodsByLevel(selectedLevel);
+  const filters = LEVEL_FILTERS.filter(({ level }) => filterFoodsByLevel(level).length > 0);
   const title = findCategoryLabel(id);
   const description = index.groups.get(id)?.description;
 

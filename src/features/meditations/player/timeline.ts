@@ -1,6 +1,6 @@
 import type { MeditationSession } from '@/api';
 
-export interface Breath {
+interface Breath {
   phase: 'inhale' | 'exhale';
   /** From 0 at the start of an inhale to 1 at its end, and back. */
   expansion: number;

@@ -6,7 +6,7 @@ import { usePlayer } from '../MeditationsProvider';
 import { isPlayingOrBuffering } from './playerStore';
 
 /** Every session but the current one is `idle`, at position 0. */
-export type SessionState = PlaybackStatus['state'] | 'idle';
+type SessionState = PlaybackStatus['state'] | 'idle';
 
 export const STATE_LABELS: Record<Exclude<SessionState, 'playing'>, string> = {
   idle: 'Ready when you are',

@@ -39,16 +39,12 @@ function summarizeFoods(foods: FoodFinding[], lineCount: number): string {
 export function buildFoodOverview(findings: FoodFinding[], lineCount: number): Block[] {
   const rows = STATUSES.flatMap(({ status, label }) => {
     const foods = findings.filter(({ trigger }) => trigger.status === status);
+    const testedFoods = foods.filter(({ isTested }) => isTested);
+    const selfReportedFoods = foods.filter(({ isTested }) => !isTested);
     return buildRow(OVERVIEW_COLUMNS, [
       emphasizeText(label),
-      summarizeFoods(
-        foods.filter(({ isTested }) => isTested),
-        lineCount,
-      ),
-      summarizeFoods(
-        foods.filter(({ isTested }) => !isTested),
-        lineCount,
-      ),
+      summarizeFoods(testedFoods, lineCount),
+      summarizeFoods(selfReportedFoods, lineCount),
     ]);
   });
   const detail = 'As listed on the day this report was made';

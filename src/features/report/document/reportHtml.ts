@@ -5,7 +5,7 @@ import { buildExperimentDetails, buildExperimentOverview } from './experimentSec
 import { buildFoodDetails, buildFoodOverview } from './foodSections';
 import { buildJournal } from './journalSection';
 import { buildRedFlagDetails, buildRedFlagOverview } from './redFlagSections';
-import { buildCharts, buildMasthead, buildSummarySection, REPORT_TITLE } from './summarySections';
+import { buildCharts, buildHeader, buildSummarySection, REPORT_TITLE } from './summarySections';
 import { formatRange } from '../dateRange';
 import { listFoodFindings } from '../findings/foodFindings';
 import { findRedFlagMentions } from '../findings/redFlagMentions';
@@ -16,7 +16,7 @@ import { buildStylesheet } from '../layout/stylesheet';
 import { escapeHtml, renderLines, truncateToWidth } from '../layout/text';
 import type { ReportRecords } from '../reportRecords';
 
-export interface ReportOptions {
+interface ReportOptions {
   paper: Paper;
   /** Identifies the user on every page. */
   personName: string;
@@ -46,7 +46,7 @@ function buildPages(records: ReportRecords, { paper, personName, today }: Report
   const foods = listFoodFindings(records);
 
   const symptomOverview = [
-    buildMasthead(range, personName, today),
+    buildHeader(range, personName, today),
     ...buildSummarySection(statistics),
     ...buildRedFlagOverview(mentions),
     ...buildCharts(statistics),

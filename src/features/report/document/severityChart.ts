@@ -14,6 +14,8 @@ const SEVERITY_STEP = 6;
 const MAX_BAR_WIDTH = 14;
 const WEEK_ROW = { y: 68, height: 13, textY: 77.2 };
 const DATE_LABEL_WIDTH = 32;
+// A narrower week is labelled "2" instead of "2 of 7".
+const MIN_FULL_COUNT_WIDTH = 24;
 
 /** Splits `days` into weeks that end on the last day, so only the first can be short. */
 function splitIntoWeeks(days: Day[]): { startIndex: number; days: Day[] }[] {
@@ -60,7 +62,8 @@ function renderWeekCounts(days: Day[], dayWidth: number): string[] {
     const width = week.days.length * dayWidth - 1;
     const isLogged = week.days.some((day) => day.entries.length > 0);
     const count = isLogged ? String(countFlareDays(week.days)) : '–';
-    const text = isLogged && width > 24 ? `${count} of ${week.days.length}` : count;
+    const text =
+      isLogged && width > MIN_FULL_COUNT_WIDTH ? `${count} of ${week.days.length}` : count;
     return [
       renderRectangle('track', { x, y, width, height }),
       renderLabel(text, { x: x + width / 2, y: textY, anchor: 'middle', className: 'count' }),
@@ -68,15 +71,13 @@ function renderWeekCounts(days: Day[], dayWidth: number): string[] {
   });
 }
 
-/** Labels the first day of each week, as far as there is room. */
+/** Labels the first day of each week, unless the label would overlap or overflow. */
 function renderDates(days: Day[], dayWidth: number): string[] {
   const labels = [];
   let minimumX = 0;
-  for (const {
-    startIndex,
-    days: [firstDay],
-  } of splitIntoWeeks(days)) {
-    const x = PLOT_LEFT + startIndex * dayWidth;
+  for (const week of splitIntoWeeks(days)) {
+    const [firstDay] = week.days;
+    const x = PLOT_LEFT + week.startIndex * dayWidth;
     if (!firstDay || x < minimumX || x + DATE_LABEL_WIDTH > CONTENT_WIDTH) continue;
     labels.push(renderLabel(formatDate(firstDay.date, 'short'), { x, y: HEIGHT - 2 }));
     minimumX = x + DATE_LABEL_WIDTH - 1;

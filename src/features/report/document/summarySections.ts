@@ -11,19 +11,19 @@ import { buildParagraph, buildSection, escapeHtml, truncateToWidth } from '../la
 
 export const REPORT_TITLE = 'Food and symptom report';
 
-const MASTHEAD_HEIGHT = 46;
+const HEADER_HEIGHT = 46;
 const FIGURES_HEIGHT = 43;
 const NAME_WIDTH = 250;
 
-export function buildMasthead(range: DateRange, personName: string, today: LocalDate): Block {
-  const html = `<header class="split masthead">
+export function buildHeader(range: DateRange, personName: string, today: LocalDate): Block {
+  const html = `<header class="split">
     <div><h1>${REPORT_TITLE}</h1><p class="lead">${formatRange(range)}</p></div>
     <div class="trailing">
       <p class="lead"><b>${escapeHtml(truncateToWidth(personName, 'lead', NAME_WIDTH))}</b></p>
       <p class="muted">Self-recorded in Lovage · Made ${formatDate(today, 'shortWithYear')}</p>
     </div>
   </header>`;
-  return { html, height: MASTHEAD_HEIGHT };
+  return { html, height: HEADER_HEIGHT };
 }
 
 function renderFigure(label: string, value: number | string | undefined, unit = ''): string {

@@ -11,10 +11,10 @@ import { COLUMN_GAP, ROW_PADDING } from './table';
 import { TEXT_STYLES } from './text';
 
 // Greys only, so that a black-and-white copy loses nothing.
-const INK = '#161616';
-const MUTED = '#505050';
-const RULE = '#c8c8c8';
-const SHADE = '#eeeeee';
+const TEXT_COLOR = '#161616';
+const MUTED_COLOR = '#505050';
+const BORDER_COLOR = '#c8c8c8';
+const FILL_COLOR = '#eeeeee';
 
 const TEXT_RULES = Object.entries(TEXT_STYLES).map(
   ([name, { fontSize, lineHeight }]) =>
@@ -32,45 +32,45 @@ export function buildStylesheet(paper: Paper): string {
 * { box-sizing: border-box; margin: 0; }
 html { -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 body {
-  width: ${width}pt; color: ${INK}; white-space: nowrap;
+  width: ${width}pt; color: ${TEXT_COLOR}; white-space: nowrap;
   font-family: 'Helvetica Neue', Roboto, Helvetica, Arial, sans-serif; font-variant-ligatures: no-common-ligatures;
 }
 .page { height: ${height - BOTTOM_MARGIN}pt; padding: ${TOP_MARGIN}pt ${(width - CONTENT_WIDTH) / 2}pt 0; overflow: hidden; background: #fff; }
 .page + .page { page-break-before: always; }
 main { height: ${getContentHeight(paper)}pt; }
 main > div { display: flex; flex-direction: column; justify-content: flex-end; }
-footer { display: flex; justify-content: space-between; height: ${FOOTER_HEIGHT - 10}pt; margin-top: 10pt; padding-top: 5pt; border-top: 0.5pt solid ${INK}; }
+footer { display: flex; justify-content: space-between; height: ${FOOTER_HEIGHT - 10}pt; margin-top: 10pt; padding-top: 5pt; border-top: 0.5pt solid ${TEXT_COLOR}; }
 
 p { unicode-bidi: plaintext; text-align: left; }
 ${TEXT_RULES.join('\n')}
-.muted, .caption { color: ${MUTED}; }
+.muted, .caption { color: ${MUTED_COLOR}; }
 .strong { font-weight: 700; }
 .numeric p, .trailing p { text-align: right; }
 h1 { font-size: 19pt; line-height: 24pt; letter-spacing: -0.2pt; }
 h2 { height: 16pt; font-size: 10.5pt; line-height: 14pt; }
-h3 { height: 14pt; border-bottom: 0.5pt solid ${MUTED}; font-size: 9pt; line-height: 12pt; }
-small { margin-left: 4pt; color: ${MUTED}; font-size: 7.5pt; font-weight: 400; line-height: 1; }
+h3 { height: 14pt; border-bottom: 0.5pt solid ${MUTED_COLOR}; font-size: 9pt; line-height: 12pt; }
+small { margin-left: 4pt; color: ${MUTED_COLOR}; font-size: 7.5pt; font-weight: 400; line-height: 1; }
 
-.row { display: flex; height: 100%; padding-top: ${ROW_PADDING}pt; border-bottom: 0.5pt solid ${RULE}; }
+.row { display: flex; height: 100%; padding-top: ${ROW_PADDING}pt; border-bottom: 0.5pt solid ${BORDER_COLOR}; }
 .row > div { flex: none; padding: 0 ${COLUMN_GAP / 2}pt; }
 .row > .numeric { padding-right: ${2 * COLUMN_GAP}pt; }
-.labels { border-bottom-color: ${INK}; }
-.shaded, .flagged { background: ${SHADE}; }
-.flagged { margin-left: -4.5pt; border-left: 4.5pt solid ${INK}; }
+.labels { border-bottom-color: ${TEXT_COLOR}; }
+.shaded, .flagged { background: ${FILL_COLOR}; }
+.flagged { margin-left: -4.5pt; border-left: 4.5pt solid ${TEXT_COLOR}; }
 .split { display: flex; justify-content: space-between; align-items: flex-end; }
-.masthead { height: 100%; padding-bottom: 7pt; border-bottom: 1.5pt solid ${INK}; }
-.figures { display: flex; height: 100%; padding: 7pt 0; border-bottom: 0.5pt solid ${RULE}; }
+header { height: 100%; padding-bottom: 7pt; border-bottom: 1.5pt solid ${TEXT_COLOR}; }
+.figures { display: flex; height: 100%; padding: 7pt 0; border-bottom: 0.5pt solid ${BORDER_COLOR}; }
 .figures > div { flex: 1; }
-.figures > div + div { padding-left: 10pt; border-left: 0.5pt solid ${RULE}; }
+.figures > div + div { padding-left: 10pt; border-left: 0.5pt solid ${BORDER_COLOR}; }
 .figure { height: 19pt; font-size: 16pt; font-weight: 700; line-height: 19pt; }
 .figure small { margin: 0; font-size: 8.5pt; }
 
-svg { display: block; flex: none; overflow: visible; fill: ${INK}; font-size: 8.5px; }
-svg .axis { fill: ${MUTED}; font-size: 7px; }
+svg { display: block; flex: none; overflow: visible; fill: ${TEXT_COLOR}; font-size: 8.5px; }
+svg .axis { fill: ${MUTED_COLOR}; font-size: 7px; }
 svg .count { font-size: 7.5px; font-weight: 700; }
 svg .bar { fill: #3a3a3a; }
-svg .track { fill: ${SHADE}; }
-svg .grid { fill: ${RULE}; }
+svg .track { fill: ${FILL_COLOR}; }
+svg .grid { fill: ${BORDER_COLOR}; }
 
 @media screen {
   body { margin: 0 auto; }

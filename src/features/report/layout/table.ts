@@ -1,7 +1,7 @@
 import { addHeading, type Block, type Heading } from './pagination';
 import { escapeHtml, renderLines, TEXT_STYLES, truncateToWidth } from './text';
 
-export interface Column {
+interface Column {
   label: string;
   /** The widths of a table's columns add up to CONTENT_WIDTH. */
   width: number;

@@ -11,7 +11,7 @@ export const TEXT_STYLES = {
   caption: { fontSize: 7, lineHeight: 9.5, widthFactor: 1 },
 };
 
-export type TextStyle = keyof typeof TEXT_STYLES;
+type TextStyle = keyof typeof TEXT_STYLES;
 
 const SECTION_HEADING_HEIGHT = 27;
 const PARAGRAPH_SPACING = 3;

@@ -8,7 +8,7 @@ import type { CheckKind } from '../checkKinds';
 import { ReasonList } from './ReasonList';
 import { listMainReasons } from '../items/conflictReasons';
 
-/** Returns the item's FODMAP groups or, if it has none, what its level rests on. */
+/** Returns the item's FODMAP groups or, if it has none, the reason for its level. */
 function describeContents(item: FodmapCheckItem): string {
   if (item.groups.length > 0) return item.groups.map((id) => FODMAP_GROUPS[id].label).join(' · ');
   if (item.level === 'unknown') return 'It may have ingredients that we can’t see';
