@@ -1,85 +1,26 @@
-import { focusManager } from '@tanstack/react-query';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
-import type { NearbyToilet } from '@/api';
-import type { LocationFix, LocationService, Position } from '@/services/location';
-
-import { createFakeLocation } from '../../../dev/fakes/fakeLocation';
 import { fakeMaps } from '../../../dev/fakes/fakeMaps';
-import { createFakeSettings } from '../../../dev/fakes/fakeSettings';
+import { fillField, mockServer, pressControl, setClock } from '../../../dev/testing';
 import {
-  API_URL,
-  type AppOptions,
-  fillField,
-  mockServer,
-  pressControl,
-  renderApp,
-  setClock,
-} from '../../../dev/testing';
-import { buildPlace, buildToilet, ORIGIN } from '../../../dev/testing/toilets';
+  findDirectionsButton,
+  MARKET,
+  renderLoadedToilets,
+  renderToilets,
+  servePlaces,
+  serveToilets,
+  STATION,
+  TOILETS_URL,
+} from '../../../dev/testing/renderToilets';
+import { buildToilet } from '../../../dev/testing/toilets';
 
 jest.mock('expo-localization', () => ({
   ...jest.requireActual('expo-localization'),
   useLocales: () => [{ languageTag: 'en-IE', measurementSystem: 'metric' }],
 }));
 
-const TOILETS_URL = `${API_URL}/toilets`;
-const PLACES_URL = `${API_URL}/places`;
 const SEARCH_LABEL = 'Search by place name';
-const MARKET = buildToilet('Market', 250, { hours: '08:00–20:00' });
-const STATION = buildToilet('Station', 800, { isCustomersOnly: true });
-const CREDIT = { text: 'City Council', url: 'https://council.example/licence' };
-
-function serveToilets(items: NearbyToilet[], isInCoverage = true) {
-  return http.get(TOILETS_URL, () => HttpResponse.json({ items, isInCoverage, credits: [CREDIT] }));
-}
-
-function servePlaces(names: string[]) {
-  const items = names.map((name) => buildPlace(name));
-  return http.get(PLACES_URL, () => HttpResponse.json({ items, credits: [] }));
-}
-
-function renderToilets({ handlers = [], settings, ...options }: AppOptions = {}) {
-  return renderApp({
-    path: '/toilets',
-    handlers: [...handlers, serveToilets([MARKET, STATION]), servePlaces(['Berlin'])],
-    settings: { position: ORIGIN, ...settings },
-    ...options,
-  });
-}
-
-async function renderLoadedToilets(options?: AppOptions) {
-  const app = await renderToilets(options);
-  await findDirectionsButton(MARKET);
-  return app;
-}
-
-function createLocation(overrides: Partial<LocationService>): LocationService {
-  const settings = createFakeSettings({ position: ORIGIN, lastKnownPosition: ORIGIN });
-  return { ...createFakeLocation(settings), ...overrides };
-}
-
-/** Renders the last known position's toilets, and returns a function that sends the current fix. */
-async function renderWithPendingFix() {
-  let resolveFix: (fix: LocationFix) => void;
-  const pendingFix = new Promise<LocationFix>((resolve) => (resolveFix = resolve));
-  const location = createLocation({ getCurrentFix: () => pendingFix });
-  await renderLoadedToilets({ services: { location } });
-  return (position: Position) =>
-    act(async () => resolveFix({ position, accuracyMetres: 5, timestampMs: Date.now() }));
-}
-
-function findDirectionsButton({ name }: NearbyToilet) {
-  return screen.findByRole('button', { name: `Directions to ${name}` });
-}
-
-async function returnToForeground() {
-  await act(async () => {
-    focusManager.setFocused(false);
-    focusManager.setFocused(true);
-  });
-}
 
 describe('Nearby toilets', () => {
   it('leads with the nearest toilet for a free user', async () => {
@@ -140,101 +81,6 @@ describe('No results', () => {
     await screen.findByText('No listed toilets within 2 km');
 
     expect(screen.queryAllByText(/doesn't cover this area/)).toHaveLength(expectedCount);
-  });
-});
-
-describe('Location', () => {
-  it('starts from the last known position', async () => {
-    await renderWithPendingFix();
-
-    expect(screen.getByText('Near your last known location')).toBeVisible();
-  });
-
-  it('fetches again for the refined position', async () => {
-    const sendFix = await renderWithPendingFix();
-    const park = buildToilet('Park', 2100);
-    mockServer.use(serveToilets([park]));
-
-    await sendFix(STATION);
-
-    expect(await findDirectionsButton(park)).toBeVisible();
-  });
-
-  it("reorders the list while the refined position's request is pending", async () => {
-    const sendFix = await renderWithPendingFix();
-    mockServer.use(http.get(TOILETS_URL, () => new Promise<never>(() => undefined)));
-
-    await sendFix(STATION);
-
-    expect(await findDirectionsButton(STATION)).toBeVisible();
-  });
-
-  it('reads the position again on return to the foreground', async () => {
-    const app = await renderLoadedToilets();
-
-    await app.changeSettings({ position: STATION });
-    await returnToForeground();
-
-    expect(await findDirectionsButton(STATION)).toBeVisible();
-  });
-
-  it('keeps the last known position when no fix arrives', async () => {
-    await renderToilets({ settings: { position: null, lastKnownPosition: ORIGIN } });
-
-    expect(await findDirectionsButton(MARKET)).toBeVisible();
-  });
-
-  it('offers a retry when there is no position at all', async () => {
-    const app = await renderToilets({ settings: { position: null } });
-    await screen.findByText("Couldn't find you");
-
-    await app.changeSettings({ position: ORIGIN });
-    await pressControl('Try again');
-
-    expect(await findDirectionsButton(MARKET)).toBeVisible();
-  });
-
-  it('warns about an approximate position', async () => {
-    await renderToilets({ settings: { positionAccuracyMetres: 2000 } });
-
-    expect(await screen.findByText('Your location is approximate')).toBeVisible();
-  });
-
-  it('continues when location services are switched on', async () => {
-    const app = await renderToilets({ settings: { isLocationEnabled: false } });
-    await screen.findByText('Location services are off');
-
-    await app.changeSettings({ isLocationEnabled: true });
-
-    expect(await findDirectionsButton(MARKET)).toBeVisible();
-  });
-
-  it("links to the system's settings when the permission is denied", async () => {
-    await renderToilets({ settings: { permissionAnswer: 'denied' } });
-
-    await pressControl('Open settings');
-
-    expect(screen.getByText(/opens the system's settings/)).toBeOnTheScreen();
-  });
-
-  it('continues when the permission is granted in settings', async () => {
-    const app = await renderToilets({ settings: { locationPermission: 'denied' } });
-    await screen.findByText('Location is off for Lovage');
-
-    await app.changeSettings({ locationPermission: 'granted' });
-    await returnToForeground();
-
-    expect(await findDirectionsButton(MARKET)).toBeVisible();
-  });
-
-  it('requests the permission only once when the system could ask again', async () => {
-    const requestPermission = jest.fn().mockResolvedValue('undetermined');
-    await renderToilets({ services: { location: createLocation({ requestPermission }) } });
-    await screen.findByText('Allow location');
-
-    await returnToForeground();
-
-    expect(requestPermission).toHaveBeenCalledTimes(1);
   });
 });
 
