@@ -1,6 +1,5 @@
 import type { ExperimentDay } from '@/api';
 import { getPhase } from '@/features/experiments/schedule';
-import type { CollectionName, Records } from '@/sync';
 import { addCalendarDays, getLocalDate } from '@/time/localDate';
 
 import { buildRecord, type TestRecord } from './records';
@@ -18,13 +17,17 @@ export interface ExperimentOptions {
   checkInFields?: Record<number, Partial<ExperimentDay>>;
 }
 
-/** Builds a record as the local database returns it. */
-export function buildStoredRecord<Name extends CollectionName>(
-  name: Name,
-  fields: Partial<Records[Name]>,
-) {
-  const record = buildRecord(name, fields);
-  return { ...record.fields, id: record.id, userId: 'user' };
+export function buildCheckIn(
+  experimentId: string,
+  dayIndex: number,
+  fields: Partial<ExperimentDay>,
+): TestRecord<'experiment-days'> {
+  return buildRecord('experiment-days', {
+    experimentId,
+    dayIndex,
+    phase: getPhase(dayIndex),
+    ...fields,
+  });
 }
 
 /** Builds a trigger, its experiment and the check-ins, with the path of the experiment's screen. */
@@ -33,12 +36,11 @@ export function buildExperiment(options: ExperimentOptions) {
   const trigger = buildRecord('triggers', { name: triggerName });
   const startDate = addCalendarDays(getLocalDate(new Date()), 1 - options.dayIndex);
   const experiment = buildRecord('experiments', { triggerId: trigger.id, startDate, timeZone });
-  const checkIns = severities.flatMap((severity, index) => {
-    if (severity === null) return [];
-    const dayIndex = index + 1;
-    const day = { experimentId: experiment.id, dayIndex, phase: getPhase(dayIndex), severity };
-    return [buildRecord('experiment-days', { ...day, ...checkInFields?.[dayIndex] })];
-  });
+  const checkIns = severities.flatMap((severity, index) =>
+    severity === null
+      ? []
+      : buildCheckIn(experiment.id, index + 1, { severity, ...checkInFields?.[index + 1] }),
+  );
   const records: TestRecord[] = [trigger, experiment, ...checkIns];
   return { records, path: `/experiments/${experiment.id}` };
 }

@@ -95,6 +95,15 @@ export function buildRecord<Name extends CollectionName>(
   };
 }
 
+/** Builds a record as the local database returns it. */
+export function buildStoredRecord<Name extends CollectionName>(
+  name: Name,
+  fields: Partial<Records[Name]>,
+) {
+  const record = buildRecord(name, fields);
+  return { ...record.fields, id: record.id, userId: 'user' };
+}
+
 /** Puts a profile first in `records` if it has none, so that onboarding is skipped. */
 export function includeProfile(records: TestRecord[]): TestRecord[] {
   const hasProfile = records.some((record) => record.collection === 'profiles');

@@ -1,10 +1,9 @@
 /** A repeatable journal of any length, for the report's tests, screenshots and benchmark. */
 
-import { getPhase } from '@/features/experiments/schedule';
 import type { RecordStore } from '@/sync';
 import { addCalendarDays, listDates, type LocalDate } from '@/time/localDate';
 
-import { TRIGGER_SEVERITIES } from './experiments';
+import { buildCheckIn, TRIGGER_SEVERITIES } from './experiments';
 import { buildRecord, type TestRecord } from './records';
 
 const MEALS = [
@@ -67,13 +66,7 @@ export function buildSampleExperiment(
     state: 'completed',
   });
   const checkIns = severities.map((severity, index) =>
-    buildRecord('experiment-days', {
-      experimentId: experiment.id,
-      dayIndex: index + 1,
-      phase: getPhase(index + 1),
-      severity,
-      stoolForm: severity > 4 ? 6 : 4,
-    }),
+    buildCheckIn(experiment.id, index + 1, { severity, stoolForm: severity > 4 ? 6 : 4 }),
   );
   return [experiment, ...checkIns];
 }

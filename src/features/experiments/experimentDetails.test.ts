@@ -1,7 +1,8 @@
 import type { Experiment } from '@/api';
 
+import { buildStoredRecord } from '../../../dev/testing/records';
 import { buildExperiments } from './experimentDetails';
-import { buildStoredRecord, TRIGGER_SEVERITIES } from '../../../dev/testing/experiments';
+import { TRIGGER_SEVERITIES } from '../../../dev/testing/experiments';
 
 const NOW = new Date('2027-01-08T12:00:00Z');
 
