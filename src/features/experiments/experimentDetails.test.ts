@@ -1,8 +1,8 @@
 import type { Experiment } from '@/api';
 
-import { buildStoredRecord } from '../../../dev/testing/records';
 import { buildExperiments } from './experimentDetails';
 import { TRIGGER_SEVERITIES } from '../../../dev/testing/experiments';
+import { buildStoredRecord } from '../../../dev/testing/records';
 
 const NOW = new Date('2027-01-08T12:00:00Z');
 

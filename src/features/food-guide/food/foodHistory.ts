@@ -4,7 +4,7 @@ import type { RecordStore } from '@/sync';
 import { addCalendarDays, HOUR_MS, type LocalDate } from '@/time/localDate';
 
 export const FLARE_WINDOW_HOURS = 24;
-const PAGE_DAY_COUNT = 45;
+const PAGE_DAY_COUNT = 30;
 const RECENT_MEAL_COUNT = 3;
 
 export interface MealCounts {
