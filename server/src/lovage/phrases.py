@@ -30,3 +30,8 @@ def join_words(words: Sequence[str], conjunction: str = "and") -> str:
     if len(words) < 2:
         return "".join(words)
     return f"{', '.join(words[:-1])} {conjunction} {words[-1]}"
+
+
+def format_food(name: str) -> str:
+    """Return the `name` of a food, trigger or FODMAP group as it is written inside a sentence."""
+    return "GOS" if name == "gos" else clean_text(name).lower()

@@ -141,6 +141,7 @@ def test_a_food_trigger_without_a_group_does_not_flag_its_group():
     [
         ("Lasagne", "Is this made with garlic or onion?"),
         ("Steak with onions", "Can this be made without onion?"),
+        ("Garlic bread", "Is there something similar without garlic?"),
         ("Chef's special", "What is this made with?"),
         ("Steamed rice", None),
     ],

@@ -3,8 +3,8 @@
 from lovage.experiments.outcome import list_missed_days, list_non_adherent_days
 from lovage.experiments.schedule import DAY_COUNT, get_phase
 from lovage.experiments.week_logs import WeekLogs
-from lovage.experiments.wording import format_days, format_food, format_frequency
-from lovage.phrases import join_words
+from lovage.experiments.wording import format_days, format_frequency
+from lovage.phrases import format_food, join_words
 
 HIGH_STRESS_LEVEL = 4
 MAX_NAMED_TRIGGER_COUNT = 3

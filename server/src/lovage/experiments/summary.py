@@ -13,7 +13,8 @@ from lovage.experiments.outcome import (
 from lovage.experiments.schedule import DAY_COUNT, get_phase
 from lovage.experiments.schemas import Verdict
 from lovage.experiments.week_logs import WeekLogs
-from lovage.experiments.wording import format_days, format_food
+from lovage.experiments.wording import format_days
+from lovage.phrases import format_food
 
 # From this baseline upwards, the scale leaves little room for a rise.
 HIGH_BASELINE_SEVERITY = 6

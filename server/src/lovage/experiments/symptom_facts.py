@@ -9,7 +9,8 @@ from lovage.experiments.outcome import (
 )
 from lovage.experiments.schedule import get_phase
 from lovage.experiments.week_logs import WeekLogs
-from lovage.experiments.wording import format_days, format_food, format_frequency, format_mean
+from lovage.experiments.wording import format_days, format_frequency, format_mean
+from lovage.phrases import format_food
 
 MAX_MILD_SEVERITY = 3
 MAX_NAMED_HARD_DAY_COUNT = 4

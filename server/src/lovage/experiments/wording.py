@@ -5,7 +5,7 @@ from fractions import Fraction
 from math import floor
 
 from lovage.experiments.schedule import DAY_COUNT
-from lovage.phrases import clean_text, join_words
+from lovage.phrases import join_words
 
 MIN_RANGE_LENGTH = 3
 MAX_LISTED_DAY_COUNT = 3
@@ -32,8 +32,3 @@ def format_frequency(day_indexes: Iterable[int]) -> str:
 def format_mean(mean: Fraction) -> str:
     """Round half up, as the phone does. Python's own formatting turns 2.25 into 2.2."""
     return f"{floor(mean * 10 + Fraction(1, 2)) / 10:.1f}"
-
-
-def format_food(trigger_name: str) -> str:
-    """Return `trigger_name` as it is written inside a sentence."""
-    return "GOS" if trigger_name == "gos" else clean_text(trigger_name).lower()

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 
 from lovage.content import CONTENT_DIRECTORY, read_yaml
+from lovage.phrases import format_food
 from lovage.triggers.models import Trigger
 
 COMMON_TEXT = read_yaml(CONTENT_DIRECTORY / "flare_support" / "common.yaml")
@@ -14,7 +15,7 @@ def format_fact(key: str, **values: object) -> str:
 
 
 def format_trigger_name(trigger: Trigger) -> str:
-    return "GOS" if trigger.name == "gos" else shorten_name(trigger.name)
+    return shorten_name(format_food(trigger.name))
 
 
 def shorten_name(name: str, max_length: int = 40) -> str:

@@ -7,6 +7,7 @@ from lovage.foods.contents import Contents, list_keys
 from lovage.foods.schemas import CheckKind
 from lovage.foods.trigger_matching import contains_trigger, find_trigger_key
 from lovage.foods.words import is_plural, normalize_phrase, stem_phrase
+from lovage.phrases import format_food
 from lovage.triggers.models import Trigger
 
 LOCATION_PHRASES: dict[CheckKind, str] = {"menu": "on the menu", "plate": "on your plate"}
@@ -56,8 +57,7 @@ def find_carrier(contents: Contents, key: str) -> Food | None:
 
 
 def describe_match(food: Food, key: str, is_stated: bool, kind: CheckKind) -> str:
-    label = "GOS" if key == "gos" else key
-    subject = food.name if key in food.name else f"{food.name} ({label})"
+    subject = food.name if key in food.name else f"{food.name} ({format_food(key)})"
     if not is_stated:
         return f"Usually made with {subject}"
     verb = "are" if is_plural(food.name) else "is"

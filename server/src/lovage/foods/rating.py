@@ -8,6 +8,7 @@ from lovage.foods.contents import Contents, list_keys, resolve_contents
 from lovage.foods.mentions import find_mentions
 from lovage.foods.schemas import CheckKind, Food, FoodRating, TriggerConflict
 from lovage.foods.vocabulary import correct_spelling, list_unread_words, load_english_words
+from lovage.phrases import join_words
 from lovage.schemas import FodmapLevel
 from lovage.triggers.models import Trigger
 
@@ -47,7 +48,7 @@ def rate_item(
         unread_words=[word for word in unread_words if word not in load_english_words()],
         conflicts_trigger_ids=[conflict.trigger_id for conflict in conflicts],
         conflicts=[TriggerConflict.model_validate(conflict) for conflict in conflicts],
-        question=build_question(level, conflicts),
+        question=build_question(contents, level, conflicts),
     )
 
 
@@ -84,12 +85,17 @@ def compute_level(contents: Contents, is_incomplete: bool) -> FodmapLevel:
     return "unknown" if is_incomplete else level
 
 
-def build_question(level: FodmapLevel, conflicts: Sequence[Conflict]) -> str | None:
+def build_question(
+    contents: Contents, level: FodmapLevel, conflicts: Sequence[Conflict]
+) -> str | None:
     if not conflicts:
         return "What is this made with?" if level == "unknown" else None
     names = list(dict.fromkeys(conflict.ingredient for conflict in conflicts))
-    *other_names, last_name = names[:MAX_QUESTION_INGREDIENT_COUNT]
-    ingredients = f"{', '.join(other_names)} or {last_name}" if other_names else last_name
+    ingredients = join_words(names[:MAX_QUESTION_INGREDIENT_COUNT], "or")
+    # An ingredient that a dish is named after, as in French onion soup, cannot be left out.
+    dishes = [food for food in contents.stated_foods if food.is_dish]
+    if any(name in dish.name.split() for name in names for dish in dishes):
+        return f"Is there something similar without {ingredients}?"
     if any(conflict.is_stated for conflict in conflicts):
         return f"Can this be made without {ingredients}?"
     return f"Is this made with {ingredients}?"
