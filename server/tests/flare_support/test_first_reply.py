@@ -81,3 +81,13 @@ def test_red_flag_in_the_note_leads_the_reply(subscriber):
 
 def test_self_harm_in_the_note_gets_crisis_help(subscriber):
     assert "crisis line" in get_first_text(subscriber, note="I want to end my life")
+
+
+def test_red_flag_added_to_the_note_later_leads_the_next_reply_only(subscriber):
+    conversation = ConversationClient(subscriber)
+    flare_id = conversation.get_reply()["flareId"]
+
+    subscriber.put_record("flares", flare_id, note="Blood in my stool")
+
+    replies = [conversation.get_reply(text) for text in ("I feel bloated", "What can I eat?")]
+    assert [len(reply["redFlags"]) for reply in replies] == [1, 0]

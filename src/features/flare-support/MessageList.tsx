@@ -36,13 +36,16 @@ export function MessageList({ flare, messages, conversation, ...props }: Message
   const { scrollRef, setAnchor, scrollToAnchor } = useScrollAnchor();
   const isReplyMissing = isAwaitingReply || error !== null;
 
-  // The first reply answers the flare's note.
-  const unansweredTexts = [
-    messages.length === 0 ? (flare.note ?? '') : '',
-    ...unsentMessages.map((message) => message.text),
-  ];
-  const redFlagPrompt = buildRedFlagPrompt(unansweredTexts.flatMap(findRedFlags));
-  const anchorMessage = isReplyMissing ? undefined : messages.at(-1);
+  // The flare's note may have been edited since the replies were written.
+  const promptedFlags = messages.flatMap((message) => message.redFlags);
+  const redFlagPrompt = buildRedFlagPrompt([
+    ...findRedFlags(flare.note ?? '').filter(
+      (flag) => !promptedFlags.some((prompted) => prompted === flag),
+    ),
+    ...unsentMessages.flatMap((message) => findRedFlags(message.text)),
+  ]);
+  const hasStatus = isReplyMissing || redFlagPrompt !== null;
+  const anchorMessage = hasStatus ? undefined : messages.at(-1);
 
   return (
     <ScrollView
@@ -62,7 +65,7 @@ export function MessageList({ flare, messages, conversation, ...props }: Message
       {unsentMessages.map(({ messageId, text }) => (
         <UserBubble key={messageId} text={text} />
       ))}
-      {isReplyMissing && (
+      {hasStatus && (
         <View key={unsentMessages.length} onLayout={setAnchor} style={styles.status}>
           {!!redFlagPrompt && <RedFlagBubble prompt={redFlagPrompt} />}
           {error ? (
@@ -72,7 +75,7 @@ export function MessageList({ flare, messages, conversation, ...props }: Message
               onEdit={unsentMessages.length > 0 ? props.onEditUnsentMessages : null}
             />
           ) : (
-            <PendingReplyBubble />
+            isAwaitingReply && <PendingReplyBubble />
           )}
         </View>
       )}

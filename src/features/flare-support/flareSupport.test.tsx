@@ -70,6 +70,14 @@ async function sendMessageOffline(text: string) {
 }
 
 describe('opening', () => {
+  it('prompts for care when the note has a red flag that no stored reply raised', async () => {
+    const editedFlare = buildRecord('flares', { id: FLARE.id, note: 'Blood in my stool' });
+
+    await openFlareSupport({ records: [editedFlare, STORED_REPLY] });
+
+    expect(await screen.findByText(/^If you have blood/)).toBeVisible();
+  });
+
   it('shows the paywall to a free user', async () => {
     await openFlareSupport({ isSubscriber: false });
 

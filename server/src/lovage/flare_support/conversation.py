@@ -68,6 +68,7 @@ def answer_message(user_id: UUID, body: FlareSupportInput) -> FlareSupportMessag
 
     context = load_context(flare, get_current_time())
     history = "\n".join(reply.text for reply in replies)
-    reply = compose_reply(context, text, history) if text else compose_first_reply(context)
+    flags = [flag for reply in replies for flag in reply.red_flags]
+    reply = compose_reply(context, text, history, flags) if text else compose_first_reply(context)
     message = FlareSupportMessage(role="assistant", reply_to_id=reply_to_id, **asdict(reply))
     return append_message(flare, messages, message)

@@ -193,10 +193,14 @@ def find_reminder(history: str) -> str:
     return next((reminder for reminder in reminders if reminder not in history), "")
 
 
-def compose_reply(context: FlareContext, message: str, history: str) -> Reply:
-    """Answer `message`. `history` is the text of the conversation's earlier replies."""
-    # The flare's note is checked by whichever reply comes first.
-    note_flags = [] if history else find_red_flags(context.flare.note or "")
+def compose_reply(
+    context: FlareContext, message: str, history: str, prompted_flags: Sequence[RedFlag] = ()
+) -> Reply:
+    """Answer `message`. The earlier replies had the text `history` and raised `prompted_flags`."""
+    # The flare's note may have been edited since the first reply.
+    note_flags = [
+        flag for flag in find_red_flags(context.flare.note or "") if flag not in prompted_flags
+    ]
     red_flags = list(dict.fromkeys(find_red_flags(message) + note_flags))
     intents = find_intents(message)
     if intents and intents[0].kind == "crisis":
