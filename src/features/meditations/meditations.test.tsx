@@ -194,6 +194,16 @@ describe('the mini player', () => {
     await act(async () => router.push('/settings'));
   }
 
+  it('is paused by Voice Log', async () => {
+    await playAndOpenSettings();
+    const pause = jest.spyOn(startPlayback.mock.results.at(-1)?.value, 'pause');
+    await act(async () => router.replace('/'));
+
+    await pressControl('Voice');
+
+    expect(pause).toHaveBeenCalled();
+  });
+
   it("is hidden on the session's own screen", async () => {
     await playAndOpenSettings();
 

@@ -1,8 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { analyzeVoice } from '@/api';
 import { type LogRequest, LogSheet } from '@/features/journal';
+import { usePlayer } from '@/features/meditations';
 import { usePermission } from '@/services/usePermission';
 
 import { selectRequest } from './logRequests';
@@ -26,6 +27,10 @@ export function VoiceLog({ onClose }: { onClose: () => void }) {
     // ReviewSheet shows the error.
     onError: () => undefined,
   });
+
+  // The microphone would pick up a meditation's narrator.
+  const pausePlayback = usePlayer((player) => player.pausePlayback);
+  useEffect(() => pausePlayback(), [pausePlayback]);
 
   /** Also drops the last analysis, and the result of one that is still running. */
   function openStep(nextStep: Step) {

@@ -85,6 +85,7 @@ export function createPlayerStore(
       },
 
       pausePlayback() {
+        if (!isPlayingOrBuffering(get().state)) return;
         loadController?.abort();
         playback?.pause();
         set({ state: 'paused' });
