@@ -21,7 +21,7 @@ async function saveCheckIn(phone: Phone, severity: number) {
   await phone.pressControl('Save check-in');
 }
 
-test('a second experiment is blocked on day 3 of the first', async ({ phone }) => {
+test('acceptance 2: a second experiment is blocked on day 3 of the first', async ({ phone }) => {
   const { records } = buildExperiment({ dayIndex: 3, severities: [2, 2] });
   await phone.launchWithAccount({ isSubscriber: true, records });
 
@@ -32,7 +32,7 @@ test('a second experiment is blocked on day 3 of the first', async ({ phone }) =
   await phone.expectText('Finish or end your current experiment');
 });
 
-test('a trigger verdict is added to the playbook as confirmed', async ({ phone }) => {
+test('acceptance 3: a trigger verdict is added to the playbook as confirmed', async ({ phone }) => {
   const { records } = buildExperiment({ dayIndex: 8, severities: TRIGGER_SEVERITIES });
   const account = await phone.launchWithAccount({ isSubscriber: true, records });
 
@@ -47,7 +47,9 @@ test('a trigger verdict is added to the playbook as confirmed', async ({ phone }
   await expect(phone.getText('Your result is ready.')).toBeHidden();
 });
 
-test('an experiment with no check-in on days 4 and 5 is inconclusive', async ({ phone }) => {
+test('acceptance 4: an experiment with no check-in on days 4 and 5 is inconclusive', async ({
+  phone,
+}) => {
   const { records } = buildExperiment({ dayIndex: 8, severities: [2, 2, 2, null, null, 4, 4] });
   const account = await phone.launchWithAccount({
     isSubscriber: true,

@@ -25,7 +25,7 @@ async function shareFile(phone: Phone, buttonLabel: string): Promise<string> {
   return readFile(await (await download).path(), 'utf8');
 }
 
-test('a 30-day report lists 10 meals, 3 flares and the experiments, and is shared', async ({
+test('acceptance 10: a 30-day report lists 10 meals, 3 flares and the experiments, and is shared', async ({
   phone,
   context,
 }, testInfo) => {

@@ -4,7 +4,9 @@ import { renderBlurredMenu, renderPlatePhoto } from '../support/photos';
 const buildOnionTrigger = () =>
   buildRecord('triggers', { name: 'onion', status: 'suspected', fodmapGroup: 'fructans' });
 
-test('a free user meets the paywall, and the camera opens after a purchase', async ({ phone }) => {
+test('acceptance 6: a free user meets the paywall, and the camera opens after a purchase', async ({
+  phone,
+}) => {
   await phone.launchWithAccount();
   await phone.pressControl('Explore', 'radio');
   await phone.pressControl(/^Snap Check/);
@@ -16,7 +18,9 @@ test('a free user meets the paywall, and the camera opens after a purchase', asy
   await expect(phone.getControl('Take photo')).toBeEnabled();
 });
 
-test('French onion soup conflicts with a suspected onion trigger', async ({ phone }) => {
+test('acceptance 7: French onion soup conflicts with a suspected onion trigger', async ({
+  phone,
+}) => {
   const onion = buildOnionTrigger();
   const account = await phone.launchWithAccount({
     isSubscriber: true,

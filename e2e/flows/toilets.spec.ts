@@ -3,7 +3,10 @@ import { expect, test } from '../support';
 const SEARCH_LABEL = 'Search by place name';
 const NEAREST_DIRECTIONS = 'Directions to Berlin-Friedrichstraße station';
 
-test('with location denied, Toilets shows the manual search', async ({ phone, page }) => {
+test('acceptance 9: with location denied, Toilets shows the manual search', async ({
+  phone,
+  page,
+}) => {
   await phone.launchWithAccount({ settings: { locationPermission: 'denied' } });
 
   await phone.pressControl('Nearest toilets');
