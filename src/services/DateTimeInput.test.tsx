@@ -1,5 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, renderAsync, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { NativeDateTimeInput } from './DateTimeInput';
@@ -21,10 +21,12 @@ it('reports the time of the iOS picker as HH:mm', () => {
   expect(onChange).toHaveBeenCalledWith('08:05');
 });
 
-it('reports the date of the Android dialog as YYYY-MM-DD', () => {
+it('reports the date of the Android dialog as YYYY-MM-DD', async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
   const onChange = jest.fn();
-  render(<NativeDateTimeInput label="Date" mode="date" value="2027-01-08" onChange={onChange} />);
+  await renderAsync(
+    <NativeDateTimeInput label="Date" mode="date" value="2027-01-08" onChange={onChange} />,
+  );
 
   fireEvent.press(screen.getByRole('button', { name: /^Date/ }));
   DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, new Date(2027, 0, 5, 12));
