@@ -81,6 +81,16 @@ test("a meal's photo reaches the server", async ({ phone }) => {
     .toMatchObject([{ photoKey: expect.any(String) }]);
 });
 
+test('a meal logged from another screen links to its day', async ({ phone }) => {
+  await phone.launchWithAccount({ path: '/foods/milk' });
+  await phone.pressControl('Log as meal');
+  await phone.pressControl('Save meal');
+
+  await phone.pressControl('View');
+
+  await phone.expectText('1 meal · no flares');
+});
+
 test('a past day that was left open overnight returns to today', async ({ phone, page }) => {
   await page.clock.install({ time: '2026-10-20T22:00:00Z' });
   await phone.launchWithAccount({ path: '/?date=2026-10-19' });

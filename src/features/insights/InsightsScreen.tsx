@@ -42,14 +42,13 @@ function InsightsSkeleton() {
   );
 }
 
+function openDate(date: LocalDate): void {
+  router.dismissTo({ pathname: '/', params: { date } });
+}
+
 function PeriodInsights({ insights, today }: { insights: Insights; today: LocalDate }) {
   const { summary, previousSummary } = insights;
   const { unit, toDate } = summary.period;
-
-  function openDate(date: LocalDate) {
-    // With no `date` parameter, Today follows the date over midnight.
-    router.dismissTo({ pathname: '/', params: date < today ? { date } : {} });
-  }
 
   if (summary.loggedDayCount === 0) {
     return (

@@ -28,8 +28,11 @@ function describeEntry({ collection, record }: LogEntry): {
   details: (string | null | undefined)[];
 } {
   switch (collection) {
-    case 'meals':
-      return { title: record.name, details: [capitalizeText(record.ingredients.join(', '))] };
+    case 'meals': {
+      const ingredients = record.ingredients.join(', ');
+      const isNameRepeated = ingredients.toLowerCase() === record.name.toLowerCase();
+      return { title: record.name, details: isNameRepeated ? [] : [capitalizeText(ingredients)] };
+    }
     case 'flares': {
       const symptoms = record.symptoms.map((symptom) => SYMPTOM_LABELS[symptom]).join(', ');
       const stoolForm = record.stoolForm ? STOOL_FORM_LABELS[record.stoolForm] : null;

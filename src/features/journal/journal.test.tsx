@@ -120,6 +120,18 @@ describe('stress', () => {
     await waitFor(() => expect(api.listRecords('stress-entries')[0]?.at).toMatch(/^2027-01-05/));
   });
 
+  it('links to its day when it is saved on another one', async () => {
+    await renderApp();
+    await openStressForm();
+    await pressControl('Pick a time', 'radio');
+    await fillField('Date', '2027-01-05');
+    await pressControl('Save stress');
+
+    await pressControl('View');
+
+    expect(await screen.findByText("Tuesday's log")).toBeVisible();
+  });
+
   it('asks before an edited form closes', async () => {
     await renderApp();
     await openStressForm();
@@ -175,6 +187,16 @@ describe('log entry', () => {
 
     const expected = { at: '2026-05-26T20:00:00.000Z', utcOffsetMinutes: 720 };
     await waitFor(() => expect(api.listRecords('stress-entries')).toMatchObject([expected]));
+  });
+
+  it('does not repeat its name as its only ingredient', async () => {
+    await renderApp({
+      records: [buildRecord('meals', { name: 'Orange', ingredients: ['orange'] })],
+    });
+
+    expect(await screen.findByRole('button', { name: /^Orange/ })).not.toHaveTextContent(
+      /Orange.*Orange/,
+    );
   });
 
   it('is marked only if it has a photo', async () => {

@@ -9,7 +9,7 @@ import { LOG_KINDS, type LogCollection } from './logEntries';
 
 export function useSaveLog<Name extends LogCollection>(
   collection: Name,
-  onSaved: (id: string) => void,
+  onSaved: (id: string, draft: Draft<Name>) => void,
 ): (log: { draft: Draft<Name> } & SaveOptions) => void {
   const { records } = useUserData();
   // One id for as long as the form is open, so that a double tap on Save stores one entry.
@@ -17,9 +17,9 @@ export function useSaveLog<Name extends LogCollection>(
   return useMutation({
     mutationFn: ({ draft, ...options }: { draft: Draft<Name> } & SaveOptions) =>
       records.saveRecord(collection, { ...draft, id: draft.id ?? newId }, options),
-    onSuccess: (id) => {
+    onSuccess: (id, { draft }) => {
       playSaveHaptic();
-      onSaved(id);
+      onSaved(id, draft);
     },
   }).mutate;
 }

@@ -13,7 +13,6 @@ import {
   ListGroup,
   ScalePicker,
   Section,
-  showToast,
   useField,
 } from '@/design-system';
 import {
@@ -33,6 +32,7 @@ import { LogFormSheet } from '../LogFormSheet';
 import { getInitialLogTime, logTimeSchema } from '../logTime';
 import { LogTimeField } from '../LogTimeField';
 import { useSaveLog } from '../useLogMutations';
+import { useSavedToast } from '../useSavedToast';
 import { isUnsavedVoiceDraft } from '../voiceDrafts';
 import { FlareSavedSheet, FlareSupportRow } from './FlareSavedSheet';
 
@@ -69,9 +69,10 @@ export function FlareSheet({ flare, onClose }: FlareSheetProps) {
   const [isStoolFormShown, setIsStoolFormShown] = useState(stoolForm.value !== null);
   const [savedId, setSavedId] = useState<string>();
 
-  const saveLog = useSaveLog('flares', (id) => {
+  const showSavedToast = useSavedToast('flares');
+  const saveLog = useSaveLog('flares', (id, draft) => {
     if (!flare.id) return setSavedId(id);
-    showToast('Flare saved');
+    showSavedToast(draft.startedAt, draft.utcOffsetMinutes);
     onClose();
   });
   const submitForm = handleSubmit(({ time: { timestamp, utcOffsetMinutes }, ...values }) =>

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
-import { Button, Column, confirmDiscard, showToast, useField } from '@/design-system';
+import { Button, Column, confirmDiscard, useField } from '@/design-system';
 import { useCatalog } from '@/features/foods';
 import { type Draft, useAttachmentUri } from '@/sync';
 
@@ -12,6 +12,7 @@ import { LogFormSheet } from '../LogFormSheet';
 import { getInitialLogTime } from '../logTime';
 import { LogTimeField } from '../LogTimeField';
 import { useSaveLog } from '../useLogMutations';
+import { useSavedToast } from '../useSavedToast';
 import { isUnsavedVoiceDraft } from '../voiceDrafts';
 import { IngredientChips } from './IngredientChips';
 import { IngredientInput } from './IngredientInput';
@@ -57,8 +58,9 @@ export function MealSheet({ meal, onClose }: MealSheetProps) {
   const isPhotoChanged = photo.value !== undefined;
   const shownPhotoUri = isPhotoChanged ? photo.value : storedPhotoUri;
 
-  const saveLog = useSaveLog('meals', () => {
-    showToast('Meal saved');
+  const showSavedToast = useSavedToast('meals');
+  const saveLog = useSaveLog('meals', (_id, draft) => {
+    showSavedToast(draft.eatenAt, draft.utcOffsetMinutes);
     onClose();
   });
   const submitForm = handleSubmit(

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { ScalePicker, Section, showToast, useField } from '@/design-system';
+import { ScalePicker, Section, useField } from '@/design-system';
 import {
   describeScaleValue,
   getStressTone,
@@ -16,6 +16,7 @@ import { LogFormSheet } from '../LogFormSheet';
 import { getInitialLogTime, logTimeSchema } from '../logTime';
 import { LogTimeField } from '../LogTimeField';
 import { useSaveLog } from '../useLogMutations';
+import { useSavedToast } from '../useSavedToast';
 
 const formSchema = z.object({
   level: z.number().optional().pipe(z.number('Choose a level from 1 to 5')),
@@ -41,8 +42,9 @@ export function StressSheet({ entry, onClose }: StressSheetProps) {
   const time = useField(control, 'time');
   const note = useField(control, 'note');
 
-  const saveLog = useSaveLog('stress-entries', () => {
-    showToast('Stress saved');
+  const showSavedToast = useSavedToast('stress-entries');
+  const saveLog = useSaveLog('stress-entries', (_id, draft) => {
+    showSavedToast(draft.at, draft.utcOffsetMinutes);
     onClose();
   });
   const submitForm = handleSubmit(({ time: { timestamp, utcOffsetMinutes }, ...values }) =>
