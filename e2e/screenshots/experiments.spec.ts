@@ -178,3 +178,13 @@ test('finishing an experiment offline', async ({ phone }) => {
   await phone.pressControl('View in playbook');
   await phone.captureScreen('experiments/finish-3-playbook');
 });
+
+test.describe('after a flight', () => {
+  test.use({ timezoneId: 'America/Los_Angeles' });
+
+  test('check-in', async ({ phone }) => {
+    await phone.launchWithAccount({ isSubscriber: true, ...buildExperiment({ dayIndex: 1 }) });
+    await phone.expectText(/^Each day ends at/);
+    await phone.captureScreen('experiments/after-flight');
+  });
+});

@@ -38,6 +38,13 @@ test('Today before the risk time', async ({ phone }) => {
   await phone.captureScreen('today/waiting-offline');
 });
 
+test('Today before the catalog is downloaded', async ({ phone, page }) => {
+  await page.route(`${API_URL}/catalog*`, (route) => route.abort());
+  await phone.launchWithAccount({ records: buildLogs(), isSubscriber: true });
+  await phone.expectText('Connect once');
+  await phone.captureScreen('today/no-catalog');
+});
+
 test('first pull and unknown link', async ({ phone, page }) => {
   await page.route(`${API_URL}/sync*`, () => undefined);
   await phone.launchWithAccount();

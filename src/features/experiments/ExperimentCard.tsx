@@ -52,10 +52,12 @@ function LinkCard({ experiment, status, message, actionLabel, children }: LinkCa
 
 export function ActiveExperimentCard({ experiment }: { experiment: ExperimentDetails }) {
   const { index } = useCatalog();
-  const isLocked = useSubscription().status === 'locked';
+  const { status, isCacheExpired } = useSubscription();
+  const isLocked = status === 'locked';
   const { dayIndex, todayCheckIn, trigger } = experiment;
   let message = getShortInstruction(index, trigger.name, getPhase(dayIndex));
-  if (isLocked) message = 'Needs Lovage Plus to continue.';
+  if (isCacheExpired) message = 'Connect to continue.';
+  else if (isLocked) message = 'Needs Lovage Plus to continue.';
   else if (dayIndex < 1) message = 'Eat as usual today.';
   const isCheckInDue = !isLocked && dayIndex >= 1 && !todayCheckIn;
   const viewLabel = todayCheckIn ? 'Checked in' : 'View';

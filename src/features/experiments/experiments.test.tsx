@@ -217,6 +217,17 @@ describe('without a subscription', () => {
     );
   });
 
+  it('asks a subscriber to connect after three days offline', async () => {
+    const app = await renderExperiment({ dayIndex: 4, severities: [2, 2, 2, 2, 2, 2] });
+    await screen.findByText('Check-in saved');
+    app.changeSettings({ isOnline: false });
+
+    setClock('2027-01-11T13:00:00Z');
+    app.restartApp();
+
+    expect(await screen.findByText('Connect to continue')).toBeOnTheScreen();
+  });
+
   it('ends one of two active experiments', async () => {
     const records = ['garlic', 'milk'].flatMap(
       (triggerName) => buildExperiment({ triggerName, dayIndex: 1 }).records,

@@ -12,7 +12,7 @@ export const STATE_LABELS: Record<ExperimentState, string> = {
   inconclusive: 'Inconclusive',
 };
 
-export const VERDICT_LABELS: Record<Verdict, string> = {
+const VERDICT_LABELS: Record<Verdict, string> = {
   trigger: 'Trigger',
   tolerated: 'Tolerated',
   unclear: 'Unclear',

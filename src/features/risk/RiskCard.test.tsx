@@ -91,6 +91,17 @@ it('waits for the catalog, so that a group trigger counts', async () => {
   expect(await screen.findByText('37')).toBeVisible();
 });
 
+it('asks a subscriber to connect, not to subscribe, after three days offline', async () => {
+  const app = await renderApp({ records: buildFlares(1, 24, 48), isSubscriber: true });
+  await screen.findByText('30');
+  app.changeSettings({ isOnline: false });
+
+  setClock('2027-01-11T09:00:00Z');
+  app.restartApp();
+
+  expect(await screen.findByText('Connect to check')).toBeVisible();
+});
+
 it('computes no score for a past day', async () => {
   await renderApp({
     records: buildFlares(1, 24, 48),

@@ -19,7 +19,7 @@ import {
 } from '@/design-system';
 import { buildHowItWorksAction } from '@/features/about';
 import { useCatalog } from '@/features/foods';
-import { openPaywall } from '@/features/subscription';
+import { openPaywall, useSubscription } from '@/features/subscription';
 import type { Draft } from '@/sync';
 import { formatTimeOfDay } from '@/time/format';
 import type { LocalDate } from '@/time/localDate';
@@ -129,6 +129,24 @@ function RiskNotice({ artwork, title, message, action = EXPLAIN_ACTION }: RiskNo
   );
 }
 
+function LockedNotice() {
+  const { isCacheExpired } = useSubscription();
+  return isCacheExpired ? (
+    <RiskNotice
+      artwork="locked"
+      title="Connect to check"
+      message="Lovage Plus needs a connection every three days."
+    />
+  ) : (
+    <RiskNotice
+      artwork="locked"
+      title="Your morning score"
+      message="You've logged enough for a daily score and its reasons."
+      action={{ label: 'Unlock with Plus', onPress: () => openPaywall('risk') }}
+    />
+  );
+}
+
 export function RiskCard({ date }: { date: LocalDate }) {
   const risk = useRisk(date);
   const catalog = useCatalog();
@@ -147,14 +165,7 @@ export function RiskCard({ date }: { date: LocalDate }) {
       );
     }
     case 'locked':
-      return (
-        <RiskNotice
-          artwork="locked"
-          title="Your morning score"
-          message="You've logged enough for a daily score and its reasons."
-          action={{ label: 'Unlock with Plus', onPress: () => openPaywall('risk') }}
-        />
-      );
+      return <LockedNotice />;
     case 'waiting':
       return (
         <RiskNotice

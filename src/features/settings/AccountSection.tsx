@@ -5,7 +5,7 @@ import { formatDate } from '@/time/format';
 import { getLocalDate } from '@/time/localDate';
 
 function SubscriptionRow() {
-  const { status, entitlement } = useSubscription();
+  const { status, entitlement, isCacheExpired } = useSubscription();
   const expiryDate =
     entitlement?.expiresAt && formatDate(getLocalDate(entitlement.expiresAt), 'shortWithYear');
   const rowProps = { icon: 'eco', title: 'Lovage Plus' } as const;
@@ -18,7 +18,7 @@ function SubscriptionRow() {
     );
   }
   const inactiveLabel = expiryDate ? `Ended ${expiryDate}` : 'Not subscribed';
-  const value = entitlement?.active ? 'Connect to check' : inactiveLabel;
+  const value = isCacheExpired ? 'Connect to check' : inactiveLabel;
   return <ListRow {...rowProps} value={value} onPress={() => openPaywall('experiments')} />;
 }
 

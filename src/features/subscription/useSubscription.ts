@@ -15,6 +15,8 @@ const ENTITLEMENT_STALE_TIME_MS = MINUTE_MS;
 interface Subscription {
   status: 'loading' | 'active' | 'locked';
   entitlement: Entitlement | undefined;
+  /** Locked only because the last check, which was active, is too old to rely on. */
+  isCacheExpired: boolean;
   isOffline: boolean;
   storeEntitlement: (entitlement: Entitlement) => Promise<void>;
 }
@@ -43,6 +45,7 @@ export function useSubscription(): Subscription {
   return {
     status: isActive ? 'active' : inactiveStatus,
     entitlement: query.data,
+    isCacheExpired: !!query.data?.active && !isActive && inactiveStatus === 'locked',
     isOffline: query.isOffline,
     storeEntitlement: (entitlement) => query.storeData(stampEntitlement(entitlement)),
   };

@@ -2,15 +2,26 @@ import { router } from 'expo-router';
 
 import { Button, Screen, showToast, StateMessage } from '@/design-system';
 import { useCatalog } from '@/features/foods';
-import { openPaywall } from '@/features/subscription';
+import { openPaywall, useRestorePurchase, useSubscription } from '@/features/subscription';
 import { describeTrigger } from '@/features/triggers';
 
 import type { ExperimentDetails } from '../experimentDetails';
 import { useEndExperiment } from '../useEndExperiment';
 
-/** An active experiment after the subscription has lapsed. */
+const LAPSED_TEXT = {
+  title: 'Check-ins need Lovage Plus',
+  message: 'Your check-ins so far are kept. You can subscribe to carry on, or end the experiment.',
+};
+const CACHE_EXPIRED_TEXT = {
+  title: 'Connect to continue',
+  message: 'Lovage Plus needs a connection every three days. Your check-ins so far are kept.',
+};
+
+/** An active experiment whose subscription has lapsed or cannot be checked. */
 export function LockedDayScreen({ experiment }: { experiment: ExperimentDetails }) {
   const { label } = describeTrigger(useCatalog().index, experiment.trigger.name);
+  const { isCacheExpired } = useSubscription();
+  const restore = useRestorePurchase();
   // Staying here would answer "End experiment" with the paywall.
   const endExperiment = useEndExperiment(() => {
     router.dismissTo('/');
@@ -18,7 +29,11 @@ export function LockedDayScreen({ experiment }: { experiment: ExperimentDetails 
   });
   const footer = (
     <>
-      <Button label="See Lovage Plus" onPress={() => openPaywall('experiments')} />
+      {isCacheExpired ? (
+        <Button label="Try again" isLoading={restore.isPending} onPress={restore.mutate} />
+      ) : (
+        <Button label="See Lovage Plus" onPress={() => openPaywall('experiments')} />
+      )}
       <Button
         variant="text"
         isDestructive
@@ -29,11 +44,7 @@ export function LockedDayScreen({ experiment }: { experiment: ExperimentDetails 
   );
   return (
     <Screen title={`${label} experiment`} footer={footer}>
-      <StateMessage
-        artwork="locked"
-        title="Check-ins need Lovage Plus"
-        message="Your check-ins so far are kept. You can subscribe to carry on, or end the experiment."
-      />
+      <StateMessage artwork="locked" {...(isCacheExpired ? CACHE_EXPIRED_TEXT : LAPSED_TEXT)} />
     </Screen>
   );
 }
