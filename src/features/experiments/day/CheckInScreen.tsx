@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -11,21 +12,13 @@ import {
   Column,
   confirmDiscard,
   playSaveHaptic,
-  ScalePicker,
   Section,
   SegmentedControl,
   Text,
   useField,
   useLeaveConfirmation,
 } from '@/design-system';
-import {
-  describeScaleValue,
-  getSeverityTone,
-  NoteField,
-  noteSchema,
-  SEVERITY_LABELS,
-  StoolFormField,
-} from '@/features/symptoms';
+import { NoteField, noteSchema, SeverityField, StoolFormField } from '@/features/symptoms';
 import { useUserData } from '@/sync';
 
 import { DayScreen } from './DayScreen';
@@ -55,6 +48,7 @@ interface CheckInScreenProps {
 export function CheckInScreen({ experiment, onClose }: CheckInScreenProps) {
   const { record, checkIns, dayIndex, todayCheckIn } = experiment;
   const { records } = useUserData();
+  const [openedDayIndex] = useState(dayIndex);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {
@@ -92,6 +86,9 @@ export function CheckInScreen({ experiment, onClose }: CheckInScreenProps) {
   const [missedDay] = listMissedDays(checkIns, dayIndex);
   const footer = (
     <>
+      {dayIndex !== openedDayIndex && (
+        <Callout tone="moderate">{`Day ${openedDayIndex} has ended, so these answers are for day ${dayIndex}.`}</Callout>
+      )}
       {/* On a small phone, the question with the error may be out of view. */}
       {!!(severity.error ?? stoolForm.error ?? adhered.error) && (
         <Text variant="captionStrong" color="high" align="center">
@@ -114,21 +111,7 @@ export function CheckInScreen({ experiment, onClose }: CheckInScreenProps) {
       {missedDay !== undefined && !todayCheckIn && (
         <Callout>Day {missedDay} has no check-in. A result needs all of the other six.</Callout>
       )}
-      <Section
-        title="How was your gut today?"
-        detail={describeScaleValue(SEVERITY_LABELS, severity.value) ?? '0 is no symptoms'}
-        detailColor={severity.value === undefined ? 'secondary' : getSeverityTone(severity.value)}
-        error={severity.error}
-      >
-        <ScalePicker
-          label="Severity"
-          minimum={0}
-          maximum={10}
-          columnCount={6}
-          getTone={getSeverityTone}
-          {...severity}
-        />
-      </Section>
+      <SeverityField title="How was your gut today?" minimum={0} {...severity} />
       <Column gap="xs">
         <StoolFormField {...stoolForm} />
         <ChipGroup>

@@ -11,16 +11,13 @@ import {
   Column,
   confirmDiscard,
   ListGroup,
-  ScalePicker,
   Section,
   useField,
 } from '@/design-system';
 import {
-  describeScaleValue,
-  getSeverityTone,
   NoteField,
   noteSchema,
-  SEVERITY_LABELS,
+  SeverityField,
   StoolFormField,
   type Symptom,
   SYMPTOM_LABELS,
@@ -107,21 +104,7 @@ export function FlareSheet({ flare, onClose }: FlareSheetProps) {
           <FlareSupportRow onPress={openFlareSupport} />
         </ListGroup>
       )}
-      <Section
-        title="How strong is it?"
-        detail={describeScaleValue(SEVERITY_LABELS, severity.value)}
-        detailColor={getSeverityTone(severity.value ?? 0)}
-        error={severity.error}
-      >
-        <ScalePicker
-          label="Severity"
-          minimum={1}
-          maximum={10}
-          columnCount={5}
-          getTone={getSeverityTone}
-          {...severity}
-        />
-      </Section>
+      <SeverityField title="How strong is it?" minimum={1} {...severity} />
       <Section title="Symptoms">
         <ChipGroup>
           {SYMPTOMS.map((symptom) => (
