@@ -32,6 +32,7 @@ export { hideToast, showToast, ToastHost, useToastOffset } from './components/To
 export { Touchable } from './components/Touchable';
 export { playSaveHaptic, playSelectionHaptic } from './haptics';
 export { artworkSizes, durationsMs, radius, sizes, spacing } from './tokens/metrics';
+export { printColors } from './tokens/print';
 export { darkTheme, lightTheme, type Theme, type Tint, type Tone } from './tokens/theme';
 export { fontFamilies, textVariants } from './tokens/typography';
 export { useAppFonts } from './useAppFonts';

@@ -1,3 +1,5 @@
+import { printColors } from '@/design-system';
+
 import {
   BOTTOM_MARGIN,
   CONTENT_WIDTH,
@@ -9,12 +11,6 @@ import {
 } from './paper';
 import { COLUMN_GAP, ROW_PADDING } from './table';
 import { TEXT_STYLES } from './text';
-
-// Greys only, so that a black-and-white copy loses nothing.
-const TEXT_COLOR = '#161616';
-const MUTED_COLOR = '#505050';
-const BORDER_COLOR = '#c8c8c8';
-const FILL_COLOR = '#eeeeee';
 
 const TEXT_RULES = Object.entries(TEXT_STYLES).map(
   ([name, { fontSize, lineHeight }]) =>
@@ -32,45 +28,45 @@ export function buildStylesheet(paper: Paper): string {
 * { box-sizing: border-box; margin: 0; }
 html { -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 body {
-  width: ${width}pt; color: ${TEXT_COLOR}; white-space: nowrap;
+  width: ${width}pt; color: ${printColors.text}; white-space: nowrap;
   font-family: 'Helvetica Neue', Roboto, Helvetica, Arial, sans-serif; font-variant-ligatures: no-common-ligatures;
 }
 .page { height: ${height - BOTTOM_MARGIN}pt; padding: ${TOP_MARGIN}pt ${(width - CONTENT_WIDTH) / 2}pt 0; overflow: hidden; background: #fff; }
 .page + .page { page-break-before: always; }
 main { height: ${getContentHeight(paper)}pt; }
 main > div { display: flex; flex-direction: column; justify-content: flex-end; }
-footer { display: flex; justify-content: space-between; height: ${FOOTER_HEIGHT - 10}pt; margin-top: 10pt; padding-top: 5pt; border-top: 0.5pt solid ${TEXT_COLOR}; }
+footer { display: flex; justify-content: space-between; height: ${FOOTER_HEIGHT - 10}pt; margin-top: 10pt; padding-top: 5pt; border-top: 0.5pt solid ${printColors.text}; }
 
 p { unicode-bidi: plaintext; text-align: left; }
 ${TEXT_RULES.join('\n')}
-.muted, .caption { color: ${MUTED_COLOR}; }
+.muted, .caption { color: ${printColors.secondary}; }
 .strong { font-weight: 700; }
 .numeric p, .trailing p { text-align: right; }
 h1 { font-size: 19pt; line-height: 24pt; letter-spacing: -0.2pt; }
 h2 { height: 16pt; font-size: 10.5pt; line-height: 14pt; }
-h3 { height: 14pt; border-bottom: 0.5pt solid ${MUTED_COLOR}; font-size: 9pt; line-height: 12pt; }
-small { margin-left: 4pt; color: ${MUTED_COLOR}; font-size: 7.5pt; font-weight: 400; line-height: 1; }
+h3 { height: 14pt; border-bottom: 0.5pt solid ${printColors.secondary}; font-size: 9pt; line-height: 12pt; }
+small { margin-left: 4pt; color: ${printColors.secondary}; font-size: 7.5pt; font-weight: 400; line-height: 1; }
 
-.row { display: flex; height: 100%; padding-top: ${ROW_PADDING}pt; border-bottom: 0.5pt solid ${BORDER_COLOR}; }
+.row { display: flex; height: 100%; padding-top: ${ROW_PADDING}pt; border-bottom: 0.5pt solid ${printColors.border}; }
 .row > div { flex: none; padding: 0 ${COLUMN_GAP / 2}pt; }
 .row > .numeric { padding-right: ${2 * COLUMN_GAP}pt; }
-.labels { border-bottom-color: ${TEXT_COLOR}; }
-.shaded, .flagged { background: ${FILL_COLOR}; }
-.flagged { margin-left: -4.5pt; border-left: 4.5pt solid ${TEXT_COLOR}; }
+.labels { border-bottom-color: ${printColors.text}; }
+.shaded, .flagged { background: ${printColors.fill}; }
+.flagged { margin-left: -4.5pt; border-left: 4.5pt solid ${printColors.text}; }
 .split { display: flex; justify-content: space-between; align-items: flex-end; }
-header { height: 100%; padding-bottom: 7pt; border-bottom: 1.5pt solid ${TEXT_COLOR}; }
-.figures { display: flex; height: 100%; padding: 7pt 0; border-bottom: 0.5pt solid ${BORDER_COLOR}; }
+header { height: 100%; padding-bottom: 7pt; border-bottom: 1.5pt solid ${printColors.text}; }
+.figures { display: flex; height: 100%; padding: 7pt 0; border-bottom: 0.5pt solid ${printColors.border}; }
 .figures > div { flex: 1; }
-.figures > div + div { padding-left: 10pt; border-left: 0.5pt solid ${BORDER_COLOR}; }
+.figures > div + div { padding-left: 10pt; border-left: 0.5pt solid ${printColors.border}; }
 .figure { height: 19pt; font-size: 16pt; font-weight: 700; line-height: 19pt; }
 .figure small { margin: 0; font-size: 8.5pt; }
 
-svg { display: block; flex: none; overflow: visible; fill: ${TEXT_COLOR}; font-size: 8.5px; }
-svg .axis { fill: ${MUTED_COLOR}; font-size: 7px; }
+svg { display: block; flex: none; overflow: visible; fill: ${printColors.text}; font-size: 8.5px; }
+svg .axis { fill: ${printColors.secondary}; font-size: 7px; }
 svg .count { font-size: 7.5px; font-weight: 700; }
 svg .bar { fill: #3a3a3a; }
-svg .track { fill: ${FILL_COLOR}; }
-svg .grid { fill: ${BORDER_COLOR}; }
+svg .track { fill: ${printColors.fill}; }
+svg .grid { fill: ${printColors.border}; }
 
 @media screen {
   body { margin: 0 auto; }
