@@ -12,7 +12,7 @@ test('a dish found offline is logged without a removed ingredient', async ({ pho
   await phone.pressControl('Log as meal');
   await phone.pressControl('Remove garlic');
   await phone.pressControl('Save meal');
-  await phone.expectText('In 1 meal');
+  await phone.expectText('1 meal · no flares');
   await phone.setAirplaneMode(false);
 
   await expect

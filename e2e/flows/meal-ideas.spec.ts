@@ -7,7 +7,8 @@ test('a trigger added on another phone replaces the logged idea that has it', as
   await phone.pressControl('Save meal');
   await expect.poll(() => account.listRecords('meals')).toMatchObject([{ source: 'recipe' }]);
   const [meal] = await account.listRecords('meals');
-  await phone.pressControl('Back');
+  await phone.pressControl('Explore', 'radio');
+  await phone.pressControl('Meal ideas');
   await expect(phone.getControl(/Dinner ·/)).toContainText(String(meal?.name));
 
   await account.putRecords([buildRecord('triggers', { name: meal?.ingredients[0] })]);

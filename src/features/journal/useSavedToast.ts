@@ -8,13 +8,14 @@ import { LOG_KINDS, type LogCollection } from './logEntries';
 /** Returns a function that confirms a save, and links to the entry's day unless it is on screen. */
 export function useSavedToast(
   collection: LogCollection,
-): (timestamp: string, utcOffsetMinutes: number) => void {
+): (timestamp: string, utcOffsetMinutes: number, isLeavingForToday?: boolean) => void {
   const pathname = usePathname();
   const { date: selectedDate } = useLocalSearchParams<{ date?: LocalDate }>();
 
-  return (timestamp, utcOffsetMinutes) => {
+  return (timestamp, utcOffsetMinutes, isLeavingForToday) => {
     const date = getLocalDate(timestamp, utcOffsetMinutes);
-    const isDayVisible = pathname === '/' && date === (selectedDate ?? getLocalDate(new Date()));
+    const isOnToday = pathname === '/' || isLeavingForToday;
+    const isDayVisible = isOnToday && date === (selectedDate ?? getLocalDate(new Date()));
     const viewAction = {
       label: 'View',
       onPress: () => router.dismissTo({ pathname: '/', params: { date } }),

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -59,9 +59,12 @@ export function MealSheet({ meal, onClose }: MealSheetProps) {
   const shownPhotoUri = isPhotoChanged ? photo.value : storedPhotoUri;
 
   const showSavedToast = useSavedToast('meals');
+  // A new meal from a recipe, a menu or a food page returns to Today.
+  const isLeavingForToday = usePathname() !== '/' && !meal.id;
   const saveLog = useSaveLog('meals', (_id, draft) => {
-    showSavedToast(draft.eatenAt, draft.utcOffsetMinutes);
+    showSavedToast(draft.eatenAt, draft.utcOffsetMinutes, isLeavingForToday);
     onClose();
+    if (isLeavingForToday) router.dismissTo('/');
   });
   const submitForm = handleSubmit(
     ({ time: { timestamp, utcOffsetMinutes }, photoUri, ...values }) =>
