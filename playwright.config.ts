@@ -15,7 +15,12 @@ export default defineConfig({
   reporter: 'list',
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
-    { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 400_000 },
+    {
+      name: 'screenshots',
+      testDir: 'e2e/screenshots',
+      timeout: 400_000,
+      use: { deviceScaleFactor: 2 },
+    },
   ],
   use: {
     baseURL: `http://localhost:${PREVIEW_PORT}`,

@@ -81,12 +81,11 @@ test("a meal's photo reaches the server", async ({ phone }) => {
     .toMatchObject([{ photoKey: expect.any(String) }]);
 });
 
-test('a meal logged from another screen links to its day', async ({ phone }) => {
+test('saving a meal from another screen returns to Today', async ({ phone }) => {
   await phone.launchWithAccount({ path: '/foods/milk' });
   await phone.pressControl('Log as meal');
-  await phone.pressControl('Save meal');
 
-  await phone.pressControl('View');
+  await phone.pressControl('Save meal');
 
   await phone.expectText('1 meal · no flares');
 });
