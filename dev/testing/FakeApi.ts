@@ -27,6 +27,7 @@ export class FakeApi {
     },
   };
   isSubscriber = false;
+  pageSize = 1000;
   private readonly changes = new Map<string, Change>();
   private revision = 0;
 
@@ -49,10 +50,14 @@ export class FakeApi {
     return [
       http.get(`${API_URL}/sync`, ({ request }) => {
         const cursor = Number(new URL(request.url).searchParams.get('cursor'));
+        const newChanges = [...this.changes.values()]
+          .filter((change) => change.revision > cursor)
+          .sort((first, second) => first.revision - second.revision);
+        const changes = newChanges.slice(0, this.pageSize);
         return HttpResponse.json({
-          changes: [...this.changes.values()].filter((change) => change.revision > cursor),
-          cursor: this.revision,
-          hasMore: false,
+          changes,
+          cursor: changes.at(-1)?.revision ?? this.revision,
+          hasMore: newChanges.length > changes.length,
           serverTime: new Date().toISOString(),
         });
       }),

@@ -1,6 +1,6 @@
 import type { NearbyToilet, PlaceMatch } from '@/api';
 
-const METRES_PER_LATITUDE_DEGREE = 111_195;
+const METERS_PER_LATITUDE_DEGREE = 111_195;
 
 export const ORIGIN = { lat: 52.5, lng: 13.4 };
 
@@ -13,7 +13,7 @@ export function buildToilet(
   return {
     id: `${name} ${distance}`,
     name,
-    lat: ORIGIN.lat + distance / METRES_PER_LATITUDE_DEGREE,
+    lat: ORIGIN.lat + distance / METERS_PER_LATITUDE_DEGREE,
     lng: ORIGIN.lng,
     distance,
     hours: null,

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { uploadAttachment } from './attachments';
 import type { CollectionName } from './collections';
 import { drainQueue } from './drainQueue';
-import { pullPage } from './pull';
+import { pullChanges } from './pull';
 import { pushRecord } from './push';
 import {
   dequeueMutation,
@@ -94,8 +94,7 @@ export class SyncEngine {
     try {
       do {
         await this.pushRecords();
-        let hasMore = true;
-        while (hasMore) hasMore = await pullPage(this.context);
+        await pullChanges(this.context);
       } while (await findNextItem(this.context.database, 'record'));
       this.state.setState({ hasError: false });
     } catch (error) {

@@ -1,25 +1,29 @@
-import { type Change, getChanges } from '@/api';
+import { type Change, type ChangePage, getChanges } from '@/api';
 
 import { COLLECTIONS, type Version } from './collections';
 import { clearConflicts, listQueueItems, setServerVersion } from './queueTable';
 import { writeVersions } from './recordTable';
 import { readPullState, type SyncContext, writePullState } from './syncContext';
 
+interface FetchedPage extends ChangePage {
+  clockOffsetMs: number;
+}
+
 function parseChange({ collection, id, updatedAt, record }: Change): Version {
   const { schema } = COLLECTIONS[collection];
   return { collection, id, updatedAt, record: record && schema.parse(record) };
 }
 
-/** Stores the next page of the server's changes, and returns whether there are more. */
-export async function pullPage(context: SyncContext): Promise<boolean> {
-  const { database, client } = context;
-  const state = await readPullState(database);
-  const { data: page } = await getChanges({ client, query: { cursor: state.cursor } });
-  const clockOffsetMs = Date.parse(page.serverTime) - context.getTimeMs();
+async function fetchPage(context: SyncContext, cursor: number): Promise<FetchedPage> {
+  const { data: page } = await getChanges({ client: context.client, query: { cursor } });
+  return { ...page, clockOffsetMs: Date.parse(page.serverTime) - context.getTimeMs() };
+}
+
+async function storePage(context: SyncContext, page: FetchedPage): Promise<void> {
   const versions = page.changes.map(parseChange);
   const collections = [...new Set(versions.map((version) => version.collection))];
 
-  await database.runTransaction(async (sql) => {
+  await context.database.runTransaction(async (sql) => {
     const queuedKeys = new Set(
       (await listQueueItems(sql))
         .filter((item) => item.kind === 'record')
@@ -32,9 +36,22 @@ export async function pullPage(context: SyncContext): Promise<boolean> {
     const unqueuedVersions = versions.filter((version) => !isQueued(version));
     await writeVersions(sql, unqueuedVersions);
     for (const collection of collections) await clearConflicts(sql, collection);
-    const completedAt = page.hasMore ? state.completedAt : page.serverTime;
-    await writePullState(sql, { cursor: page.cursor, clockOffsetMs, completedAt });
+    const completedAt = page.hasMore ? (await readPullState(sql)).completedAt : page.serverTime;
+    await writePullState(sql, {
+      cursor: page.cursor,
+      clockOffsetMs: page.clockOffsetMs,
+      completedAt,
+    });
   });
   context.onRecordsChange(collections);
-  return page.hasMore;
+}
+
+/** Stores the server's changes. Each page downloads while the previous one is being written. */
+export async function pullChanges(context: SyncContext): Promise<void> {
+  const { cursor } = await readPullState(context.database);
+  let page = await fetchPage(context, cursor);
+  while (page.hasMore) {
+    [page] = await Promise.all([fetchPage(context, page.cursor), storePage(context, page)]);
+  }
+  await storePage(context, page);
 }

@@ -44,6 +44,31 @@ it.each([401, 408, 429, 500, 503])('keeps an item pending after status %i', asyn
   expect(listQueueItems()).toMatchObject([{ failureStatus: null }]);
 });
 
+describe('a first pull of three pages', () => {
+  beforeEach(() => {
+    api.pageSize = 2;
+    for (let index = 0; index < 5; index++) api.storeRecord(buildRecord('meals'));
+  });
+
+  it('stores every record', async () => {
+    await app.sync.syncNow();
+
+    expect(await app.records.listRecords('meals')).toHaveLength(5);
+  });
+
+  it('keeps its progress, but is not complete, when the last page fails', async () => {
+    mockServer.use(
+      http.get(`${API_URL}/sync`, ({ request }) =>
+        request.url.endsWith('cursor=4') ? HttpResponse.error() : undefined,
+      ),
+    );
+
+    await attemptSync();
+
+    expect(app.sync.state.getState()).toMatchObject({ cursor: 4, lastSyncedAt: null });
+  });
+});
+
 it('sends the queue in order after a restart', async () => {
   respondWithStatus('/*', 503);
   for (const name of ['First', 'Second', 'Third']) await saveRecord('meals', { name });

@@ -8,14 +8,9 @@ import { useUserData } from './useUserData';
 
 const RETRY_INTERVAL_MS = 30_000;
 
-interface CacheEntry<Data> {
-  data: Data;
-  fetchedAt: string;
-}
-
 interface CachedQueryOptions<Data> {
   key: string;
-  /** Receives the cached data, so that it can send a conditional request. */
+  /** Receives the cached data, and may return that object if the server has no newer. */
   fetchData: (cachedData: Data | undefined) => Promise<Data>;
   /** Data is fetched once after launch, and again when it is used after this long. */
   staleTimeMs: number;
@@ -24,7 +19,6 @@ interface CachedQueryOptions<Data> {
 
 export interface CachedQuery<Data> {
   data: Data | undefined;
-  fetchedAt: string | undefined;
   /** True while there is no data and some may still arrive. */
   isLoading: boolean;
   isFetching: boolean;
@@ -47,21 +41,22 @@ export function useCachedQuery<Data>(options: CachedQueryOptions<Data>): CachedQ
 
   const cacheQuery = useQuery({
     queryKey: ['cache', key],
-    queryFn: () => readValue<CacheEntry<Data>>(database, key),
+    queryFn: () => readValue<Data>(database, key),
     staleTime: Infinity,
     gcTime: Infinity,
   });
+  const cachedData = cacheQuery.data ?? undefined;
 
   async function storeData(data: Data) {
-    const entry = { data, fetchedAt: new Date().toISOString() };
-    await writeValue(database, key, entry);
-    queryClient.setQueryData(['cache', key], entry);
+    await writeValue(database, key, data);
+    queryClient.setQueryData(['cache', key], data);
   }
 
   const refreshQuery = useQuery({
     queryKey: ['refresh', key],
     queryFn: async () => {
-      await storeData(await fetchData(cacheQuery.data?.data));
+      const data = await fetchData(cachedData);
+      if (data !== cachedData) await storeData(data);
       return null;
     },
     enabled: isEnabled && !cacheQuery.isPending,
@@ -73,9 +68,8 @@ export function useCachedQuery<Data>(options: CachedQueryOptions<Data>): CachedQ
   });
 
   return {
-    data: cacheQuery.data?.data,
-    fetchedAt: cacheQuery.data?.fetchedAt,
-    isLoading: cacheQuery.isPending || (!cacheQuery.data && refreshQuery.isFetching),
+    data: cachedData,
+    isLoading: cacheQuery.isPending || (!cachedData && refreshQuery.isFetching),
     isFetching: refreshQuery.isFetching,
     isOffline: !isOnline || refreshQuery.error instanceof NetworkError,
     error: refreshQuery.error,
