@@ -42,13 +42,13 @@ test('toilets nearby', async ({ phone, page }) => {
 
   await phone.changeSettings({
     position: { lat: LONG_TOILET.lat, lng: ORIGIN.lng + 0.001 },
-    positionAccuracyMetres: 2000,
+    positionAccuracyMeters: 2000,
   });
   await phone.pressControl('Refresh');
   await phone.expectText('Your location is approximate');
   await phone.captureScreen('toilets/approximate');
 
-  await phone.changeSettings({ position: ORIGIN, positionAccuracyMetres: 10 });
+  await phone.changeSettings({ position: ORIGIN, positionAccuracyMeters: 10 });
   await phone.setAirplaneMode(true);
   await phone.pressControl('Refresh');
   await phone.expectText("You're offline");

@@ -77,6 +77,7 @@ export class Phone {
   async captureScreen(name: string) {
     for (const size of SCREEN_SIZES) {
       await this.page.setViewportSize(size);
+      await this.page.waitForTimeout(ANIMATION_DURATION_MS);
       for (const colorScheme of ['dark', 'light'] as const) {
         await this.page.emulateMedia({ colorScheme });
         await this.page.waitForTimeout(ANIMATION_DURATION_MS);

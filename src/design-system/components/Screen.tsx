@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,6 +9,7 @@ import { createStyles } from '../useTheme';
 import { IconButton } from './Button';
 import { Column } from './Layout';
 import { Text } from './Text';
+import { useToastClearance } from './Toast';
 
 /** Returns to the previous screen, or to Today from a screen that a link opened. */
 export function navigateBack(): void {
@@ -59,6 +60,8 @@ interface ScreenProps extends HeaderProps {
   header?: ReactNode;
   /** Stays below the content and above the keyboard. */
   footer?: ReactNode;
+  /** The height of a sheet that covers the bottom edge. The content and toasts clear it. */
+  overlayHeight?: number;
   /** False for content that scrolls by itself, such as a FlatList, which then sets its margins. */
   isScrollable?: boolean;
   children: ReactNode;
@@ -67,6 +70,7 @@ interface ScreenProps extends HeaderProps {
 export function Screen({
   header,
   footer,
+  overlayHeight = 0,
   isScrollable = true,
   children,
   ...headerProps
@@ -75,6 +79,8 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const scrollProps = useFocusedFieldScroll();
   const bottomPadding = { paddingBottom: Math.max(insets.bottom, spacing.lg) };
+  const [footerHeight, setFooterHeight] = useState(0);
+  useToastClearance(footer ? footerHeight - insets.bottom : overlayHeight);
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -90,11 +96,19 @@ export function Screen({
           contentContainerStyle={[styles.content, !footer && bottomPadding]}
         >
           {children}
+          {overlayHeight > 0 && <View style={{ height: overlayHeight }} />}
         </ScrollView>
       ) : (
         <Column isFlexible>{children}</Column>
       )}
-      {!!footer && <View style={[styles.footer, bottomPadding]}>{footer}</View>}
+      {!!footer && (
+        <View
+          style={[styles.footer, bottomPadding]}
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+        >
+          {footer}
+        </View>
+      )}
     </KeyboardAvoidingView>
   );
 }

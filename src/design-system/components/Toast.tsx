@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,14 +14,14 @@ import { Touchable } from './Touchable';
 
 const MESSAGE_DURATION_MS = 3000;
 const ACTION_DURATION_MS = 6000;
-// Clears a screen's footer button.
-const BOTTOM_OFFSET = sizes.button + spacing.xxxl;
+// Clears a sheet's footer button.
+const MIN_CLEARANCE = sizes.button + spacing.xxl;
 
 const useToastStore = create<{ toast: { message: string; action?: Action } | null }>(() => ({
   toast: null,
 }));
 
-const useOffsetStore = create(() => ({ offset: 0 }));
+const useOffsetStore = create(() => ({ offset: 0, clearance: 0 }));
 
 export function showToast(message: string, action?: Action): void {
   useToastStore.setState({ toast: { message, action } });
@@ -39,12 +40,17 @@ export function useToastOffset(offset: number): void {
   }, [offset]);
 }
 
+/** Keeps toasts above the bottom `clearance` points of the caller's screen while it has focus. */
+export function useToastClearance(clearance: number): void {
+  useFocusEffect(useCallback(() => useOffsetStore.setState({ clearance }), [clearance]));
+}
+
 export function ToastHost() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
   const toast = useToastStore((state) => state.toast);
-  const { offset } = useOffsetStore();
+  const { offset, clearance } = useOffsetStore();
   useEffect(() => {
     if (!toast) return;
     const timer = setTimeout(hideToast, toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS);
@@ -53,7 +59,8 @@ export function ToastHost() {
 
   if (!toast) return null;
   const { message, action } = toast;
-  const bottom = insets.bottom + Math.max(offset, keyboardHeight) + BOTTOM_OFFSET;
+  const screenBottom = insets.bottom + Math.max(offset, keyboardHeight);
+  const bottom = screenBottom + Math.max(clearance, MIN_CLEARANCE) + spacing.sm;
   return (
     <Animated.View
       role="status"

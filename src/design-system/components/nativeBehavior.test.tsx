@@ -9,6 +9,7 @@ import { Text } from './Text';
 import { showToast, ToastHost } from './Toast';
 
 jest.mock('./Icon');
+jest.mock('expo-router', () => ({ useFocusEffect: jest.fn() }));
 
 const KEYBOARD_HEIGHT = 300;
 

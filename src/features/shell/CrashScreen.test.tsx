@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 
 import { pressControl, renderApp } from '../../../dev/testing';
+
+jest.mock('expo-splash-screen');
 
 function CrashingInput() {
   throw new Error('render failed');
@@ -19,4 +22,16 @@ it('recovers from a render error with the unsent entries intact', async () => {
   await pressControl('Try again');
 
   expect(await screen.findByText('Stress · 4 of 5')).toBeVisible();
+});
+
+it('recovers from an error in the root layout', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  hideSplashScreen.mockImplementationOnce(() => {
+    throw new Error('hide failed');
+  });
+  await renderApp({ isSignedIn: false });
+
+  await pressControl('Try again');
+
+  expect(await screen.findByText('Create an account')).toBeVisible();
 });

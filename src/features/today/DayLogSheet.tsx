@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useIsFocused } from 'expo-router';
 import { useMemo, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
@@ -22,7 +22,14 @@ import { formatDate } from '@/time/format';
 
 import type { DateProps } from './dateProps';
 
-export const PEEK_HEIGHT = 136;
+const PEEK_HEIGHTS = { header: 72, headerAndRow: 136 };
+// In a shorter window, a peeking row would cover the tiles.
+const MIN_WINDOW_HEIGHT_FOR_ROW = 650;
+
+export function usePeekHeight(): number {
+  const { height } = useWindowDimensions();
+  return height < MIN_WINDOW_HEIGHT_FOR_ROW ? PEEK_HEIGHTS.header : PEEK_HEIGHTS.headerAndRow;
+}
 
 function summarizeEntries(entries: LogEntry[]): string {
   const mealCount = entries.filter((entry) => entry.collection === 'meals').length;
@@ -42,11 +49,18 @@ export function DayLogSheet({
   const entries = useLogEntries(date, date);
   const sheetRef = useRef<BottomSheet>(null);
   const [isExpanded, setIsExpanded] = useState(false);
-  const snapPoints = useMemo(() => [PEEK_HEIGHT + insets.bottom, '80%'], [insets.bottom]);
+  const peekHeight = usePeekHeight();
+  const snapPoints = useMemo(
+    () => [peekHeight + insets.bottom, '80%'],
+    [peekHeight, insets.bottom],
+  );
   useBackButton(() => sheetRef.current?.collapse(), useIsFocused() && isExpanded);
 
   const isToday = date === today;
-  const longDate = formatDate(date, 'longWithWeekday');
+  const isRowVisible = isExpanded || peekHeight === PEEK_HEIGHTS.headerAndRow;
+  const emptyMessage = isToday ? 'Nothing logged today' : 'Nothing logged on this day';
+  const emptySubtitle =
+    entries && !isRowVisible ? emptyMessage : formatDate(date, 'longWithWeekday');
   return (
     <BottomSheet
       ref={sheetRef}
@@ -65,7 +79,7 @@ export function DayLogSheet({
             {isToday ? "Today's log" : `${formatDate(date, 'weekday')}'s log`}
           </Text>
           <Text variant="caption" color="secondary" scaleLimit="control">
-            {entries?.length ? summarizeEntries(entries) : longDate}
+            {entries?.length ? summarizeEntries(entries) : emptySubtitle}
           </Text>
         </Column>
         {(isExpanded || !!entries?.length) && (
@@ -82,12 +96,9 @@ export function DayLogSheet({
           style={{ paddingHorizontal: spacing.lg, paddingBottom: insets.bottom + spacing.lg }}
         >
           {!entries && <ListSkeleton rowCount={1} />}
-          {entries?.length === 0 && (
+          {entries?.length === 0 && isRowVisible && (
             <ListGroup>
-              <ListRow
-                artwork="seedling"
-                title={isToday ? 'Nothing logged today' : 'Nothing logged on this day'}
-              />
+              <ListRow artwork="seedling" title={emptyMessage} />
             </ListGroup>
           )}
           {entries && <LogEntryList entries={[...entries].reverse()} onOpen={onOpenEntry} />}

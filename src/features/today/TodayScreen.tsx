@@ -1,12 +1,11 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { Column, Screen } from '@/design-system';
 import { ExperimentCard } from '@/features/experiments';
 import { type LogRequest, LogSheet } from '@/features/journal';
 import { RiskCard } from '@/features/risk';
 
-import { DayLogSheet, PEEK_HEIGHT } from './DayLogSheet';
+import { DayLogSheet, usePeekHeight } from './DayLogSheet';
 import { QuickActions } from './QuickActions';
 import { SyncNotice } from './SyncNotice';
 import { TodayHeader } from './TodayHeader';
@@ -18,9 +17,10 @@ export function TodayScreen() {
   const dateProps = useSelectedDate();
   const { date, today } = dateProps;
   const [logRequest, setLogRequest] = useState<LogRequest | null>(null);
+  const peekHeight = usePeekHeight();
   return (
     <Column isFlexible>
-      <Screen header={<TodayHeader {...dateProps} />}>
+      <Screen header={<TodayHeader {...dateProps} />} overlayHeight={peekHeight}>
         <Column gap="sm">
           <WeekStrip {...dateProps} />
           <SyncNotice />
@@ -28,7 +28,6 @@ export function TodayScreen() {
         </Column>
         {date === today && <ExperimentCard />}
         <QuickActions date={date} today={today} onLog={setLogRequest} />
-        <View style={{ height: PEEK_HEIGHT }} />
       </Screen>
       <DayLogSheet date={date} today={today} onOpenEntry={setLogRequest} />
       <LogSheet request={logRequest} onClose={() => setLogRequest(null)} />
