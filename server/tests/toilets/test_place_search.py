@@ -65,6 +65,13 @@ def test_phrase_match_ranks_above_larger_scattered_match(user, store_localities)
     assert list_field(user, "new york", "name") == ["New York City", "West New York", "Buffalo"]
 
 
+def test_name_prefix_ranks_above_region_prefix(user, store_localities, store_toilets):
+    store_localities([PlaceRecord("Berlin", 44.5, -71.2, "New Hampshire", population=9000)])
+    store_toilets([ToiletRecord("1", 52.5, 13.4, "Berlin Hauptbahnhof")])
+
+    assert list_field(user, "berlin h", "name") == ["Berlin Hauptbahnhof", "Berlin"]
+
+
 def test_namesakes_are_ordered_by_population(user):
     assert list_field(user, "paris", "country") == ["France", "United States"]
 

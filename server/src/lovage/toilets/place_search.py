@@ -9,7 +9,7 @@ from lovage.toilets.models import Place
 from lovage.toilets.normalization import normalize_text
 
 MIN_PREFIX_LENGTH = 2
-# A match on an alias or a later word outranks one on the start of a name only when its
+# A match on an alias, a later word or a region outranks one on the start of a name only when its
 # population is 20 times larger: "cologne" finds Köln first, and "york" finds York.
 INDIRECT_MATCH_WEIGHT = 0.05
 # For words that match separately, such as one in an alias and another in the region.
@@ -62,15 +62,14 @@ def find_places(query: str, limit: int) -> list[Place]:
     is_exact_match = or_(
         Place.search_name == search_text, Place.search_aliases.contains(f"|{search_text}|")
     )
-    is_direct_match = or_(
-        Place.search_name.startswith(search_text),
+    is_indirect_match = or_(
+        (Place.search_name + Place.search_aliases).contains(search_text),
         # The name followed by its context, as in "paris texas".
         literal(search_text).startswith(Place.search_name + " "),
     )
-    is_phrase_match = (Place.search_name + Place.search_aliases).contains(search_text)
     weight = case(
-        (is_direct_match, 1.0),
-        (is_phrase_match, INDIRECT_MATCH_WEIGHT),
+        (Place.search_name.startswith(search_text), 1.0),
+        (is_indirect_match, INDIRECT_MATCH_WEIGHT),
         else_=SCATTERED_MATCH_WEIGHT,
     )
     tsquery = func.to_tsquery("simple", build_tsquery(search_text))
