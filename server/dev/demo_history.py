@@ -62,6 +62,10 @@ class DemoHistory:
                 stool_form=6 if "diarrhoea" in symptoms else None,
             )
 
+    def add_stress_entry(self, logged_at: datetime, level: int) -> None:
+        if logged_at <= self.now:
+            put_demo_record(STRESS_ENTRIES, self.user_id, at=logged_at, level=level)
+
     def add_day(self, day: date, menus: dict[str, dict[str, list[str]]], has_onion: bool) -> None:
         for meal_type, menu in menus.items():
             names = [name for name in menu if has_onion or "onion" not in menu[name]]
@@ -73,9 +77,7 @@ class DemoHistory:
                 self.add_flare(eaten_at + delay, self.random.randint(4, 8))
 
         [level] = self.random.choices([1, 2, 3, 4], [3, 5, 3, 1])
-        logged_at = self.choose_time(day, 17)
-        if logged_at <= self.now:
-            put_demo_record(STRESS_ENTRIES, self.user_id, at=logged_at, level=level)
+        self.add_stress_entry(self.choose_time(day, 17), level)
         if level == 4:
             self.add_flare(self.choose_time(day, 9), self.random.randint(2, 3))
 
@@ -127,6 +129,9 @@ class DemoHistory:
         for day in garlic_days[3:5]:
             self.add_meal(self.choose_time(day, 14), "Garlic prawns", ["prawns", "garlic"])
             self.add_flare(self.choose_time(day, 19.5), 5)
+        # With the week's flares, these give today's risk three reasons.
+        self.add_meal(self.choose_time(days[-2], 16), "Vegetable samosa", ["potato", "onion"])
+        self.add_stress_entry(self.choose_time(days[-2], 21), 3)
 
         garlic_id = self.add_trigger("garlic", "fructans", "confirmed")
         self.add_experiment(
