@@ -32,10 +32,12 @@ export function createFoodMatcher(index: FoodIndex, foodName: string): (meal: Me
   };
 }
 
-function isFollowedByFlare(meal: Meal, flareTimesMs: number[]): boolean {
-  const startMs = Date.parse(meal.eatenAt);
-  const endMs = startMs + FLARE_WINDOW_HOURS * HOUR_MS;
-  return flareTimesMs.some((timeMs) => startMs < timeMs && timeMs <= endMs);
+/** Keeps the flare times between the first of `meals` and the end of the last one's window. */
+function filterFlareTimes(flareTimesMs: number[], meals: Meal[]): number[] {
+  const mealTimesMs = meals.map((meal) => Date.parse(meal.eatenAt));
+  const startMs = Math.min(...mealTimesMs);
+  const endMs = Math.max(...mealTimesMs) + FLARE_WINDOW_HOURS * HOUR_MS;
+  return flareTimesMs.filter((timeMs) => startMs < timeMs && timeMs <= endMs);
 }
 
 /**
@@ -58,11 +60,13 @@ export async function readFoodHistory(
   let fromDate = firstDate;
   while (fromDate <= range.toDate) {
     const toDate = addCalendarDays(fromDate, PAGE_DAY_COUNT - 1);
-    for (const meal of await records.listRecords('meals', { fromDate, toDate })) {
+    const meals = await records.listRecords('meals', { fromDate, toDate });
+    const pageFlareTimesMs = filterFlareTimes(flareTimesMs, meals);
+    for (const meal of meals) {
       const isMatch = hasFood(meal);
       const counts = isMatch ? withFood : withoutFood;
       counts.mealCount += 1;
-      if (isFollowedByFlare(meal, flareTimesMs)) counts.followedCount += 1;
+      if (filterFlareTimes(pageFlareTimesMs, [meal]).length > 0) counts.followedCount += 1;
       if (isMatch) matchingMeals.push(meal);
     }
     fromDate = addCalendarDays(toDate, 1);
