@@ -6,8 +6,8 @@ import { createFakePermission, type FakeSettingsStore } from './fakeSettings';
 
 export function createFakeLocation(settings: FakeSettingsStore): LocationService {
   function buildFix(name: 'position' | 'lastKnownPosition', ageMs: number): LocationFix | null {
-    const { [name]: position, positionAccuracyMetres: accuracyMetres } = settings.getState();
-    return position && { position, accuracyMetres, timestampMs: Date.now() - ageMs };
+    const { [name]: position, positionAccuracyMeters: accuracyMeters } = settings.getState();
+    return position && { position, accuracyMeters, timestampMs: Date.now() - ageMs };
   }
 
   return {

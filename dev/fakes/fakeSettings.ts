@@ -18,7 +18,7 @@ export interface FakeSettings extends Record<PermissionName, PermissionState> {
   photoUri: string;
   /** The current position, or null for a device that gets no fix. */
   position: Position | null;
-  positionAccuracyMetres: number;
+  positionAccuracyMeters: number;
   purchaseOutcome: 'succeed' | 'cancel' | 'fail';
   /** If set, a recording ends by itself with this failure. */
   speechFailure: SpeechFailure | null;
@@ -41,7 +41,7 @@ export function createFakeSettings(overrides?: Partial<FakeSettings>): FakeSetti
     photoUri: 'data:image/jpeg;base64,/9j/2Q==',
     // Central Berlin, where the bundled dataset has toilets.
     position: { lat: 52.5186, lng: 13.3889 },
-    positionAccuracyMetres: 10,
+    positionAccuracyMeters: 10,
     purchaseOutcome: 'succeed',
     speechFailure: null,
     speechTranscript: 'I had chicken and rice with garlic an hour ago',

@@ -36,7 +36,7 @@ describe('nativeLocation', () => {
 
     expect(await nativeLocation.getCurrentFix()).toEqual({
       position: { lat: 52.5, lng: 13.4 },
-      accuracyMetres: 12,
+      accuracyMeters: 12,
       timestampMs: 1000,
     });
   });

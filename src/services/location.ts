@@ -15,7 +15,7 @@ export interface Position {
 
 export interface LocationFix {
   position: Position;
-  accuracyMetres: number | null;
+  accuracyMeters: number | null;
   timestampMs: number;
 }
 
@@ -39,7 +39,7 @@ async function readFix(
   const { latitude, longitude, accuracy } = location.coords;
   return {
     position: { lat: latitude, lng: longitude },
-    accuracyMetres: accuracy,
+    accuracyMeters: accuracy,
     timestampMs: location.timestamp,
   };
 }

@@ -1,11 +1,10 @@
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 import { AppState } from 'react-native';
 
 import {
   API_URL,
   type AppOptions,
-  buildRecord,
   fillField,
   pressControl,
   renderApp,

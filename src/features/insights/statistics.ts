@@ -1,5 +1,5 @@
 import type { Flare, Meal, StressEntry } from '@/api';
-import type { Symptom } from '@/features/symptoms';
+import { computeMean, type Symptom } from '@/features/symptoms';
 import type { RecordStore } from '@/sync';
 import { getLocalDate, listDates, type LocalDate, shiftToWallClock } from '@/time/localDate';
 
@@ -39,10 +39,6 @@ export interface PeriodSummary {
   /** Only the symptoms that occurred, most frequent first. */
   symptomCounts: { symptom: Symptom; flareCount: number }[];
   dayParts: { label: string; startHour: number; flareCount: number }[];
-}
-
-function computeMean(values: number[]): number | null {
-  return values.length === 0 ? null : values.reduce((sum, value) => sum + value) / values.length;
 }
 
 function computeMax(values: number[]): number | null {

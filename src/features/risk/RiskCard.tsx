@@ -160,7 +160,7 @@ export function RiskCard({ date }: { date: LocalDate }) {
         <RiskNotice
           artwork="herb"
           title="Not enough data yet"
-          message={`Log a meal, a flare or stress on ${days}.`}
+          message={`Your daily score appears after ${days} of logs.`}
         />
       );
     }

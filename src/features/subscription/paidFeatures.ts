@@ -2,7 +2,7 @@ export const PAID_FEATURES = {
   experiments: {
     artwork: 'test-tube',
     title: '7-day experiments',
-    detail: 'Test one food at a time and get a clear result.',
+    detail: 'Leave one food out, then bring it back.',
   },
   patterns: {
     artwork: 'magnifying-glass-tilted-left',

@@ -57,6 +57,10 @@ export function describeScaleValue(
   return typeof value === 'number' ? `${value} · ${labels[value]}` : undefined;
 }
 
+export function computeMean(values: number[]): number | null {
+  return values.length > 0 ? values.reduce((sum, value) => sum + value) / values.length : null;
+}
+
 export function getSeverityTone(severity: number): Tone {
   if (severity <= 3) return 'low';
   return severity <= 6 ? 'moderate' : 'high';

@@ -9,7 +9,7 @@ import { ToiletListSkeleton } from './ToiletList';
 import { ToiletResults } from './ToiletResults';
 import type { DeviceLocation } from './useDeviceLocation';
 
-const MAX_PRECISE_ACCURACY_METRES = 500;
+const MAX_PRECISE_ACCURACY_METERS = 500;
 
 function ApproximateLocationNotice() {
   const { openSystemSettings } = useServices();
@@ -30,7 +30,7 @@ export function DeviceResults({ location }: { location: DeviceLocation }) {
   const isOnline = useIsOnline();
 
   if (fix) {
-    const isApproximate = !isLocating && (fix.accuracyMetres ?? 0) > MAX_PRECISE_ACCURACY_METRES;
+    const isApproximate = !isLocating && (fix.accuracyMeters ?? 0) > MAX_PRECISE_ACCURACY_METERS;
     const label = isLastKnown ? 'Near your last known location' : 'Near you';
     return (
       <ToiletResults

@@ -4,7 +4,7 @@ import type { NearbyToilet, NearbyToiletList } from '@/api';
 import { Button, Column, ListGroup, ListSkeleton, Section, Skeleton, Text } from '@/design-system';
 import type { Position } from '@/services/location';
 
-import { computeDistanceMetres, estimateWalkingMinutes } from './distance';
+import { computeDistanceMeters, estimateWalkingMinutes } from './distance';
 import { SourceCredits } from './SourceCredits';
 import { NearestToiletCard, type ToiletItemProps, ToiletRow } from './toiletItems';
 import { useMapsSearchAction } from './useMapsActions';
@@ -15,12 +15,12 @@ const CARD_SKELETON_HEIGHT = 184;
 function measureToilets(toilets: NearbyToilet[], origin?: Position): ToiletItemProps[] {
   if (!origin) return toilets.map((toilet) => ({ toilet }));
   return toilets
-    .map((toilet) => ({ toilet, distanceMetres: computeDistanceMetres(origin, toilet) }))
-    .sort((first, second) => first.distanceMetres - second.distanceMetres);
+    .map((toilet) => ({ toilet, distanceMeters: computeDistanceMeters(origin, toilet) }))
+    .sort((first, second) => first.distanceMeters - second.distanceMeters);
 }
 
-function isWalkable({ distanceMetres }: ToiletItemProps): boolean {
-  return distanceMetres !== undefined && estimateWalkingMinutes(distanceMetres) !== null;
+function isWalkable({ distanceMeters }: ToiletItemProps): boolean {
+  return distanceMeters !== undefined && estimateWalkingMinutes(distanceMeters) !== null;
 }
 
 function MapsSearchButton({ origin }: { origin?: Position }) {

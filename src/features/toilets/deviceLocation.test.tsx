@@ -30,7 +30,7 @@ async function renderWithPendingFix() {
   const location = createLocation({ getCurrentFix: () => pendingFix });
   await renderLoadedToilets({ services: { location } });
   return (position: Position) =>
-    act(async () => resolveFix({ position, accuracyMetres: 5, timestampMs: Date.now() }));
+    act(async () => resolveFix({ position, accuracyMeters: 5, timestampMs: Date.now() }));
 }
 
 async function returnToForeground() {
@@ -92,7 +92,7 @@ describe('Location', () => {
   });
 
   it('warns about an approximate position', async () => {
-    await renderToilets({ settings: { positionAccuracyMetres: 2000 } });
+    await renderToilets({ settings: { positionAccuracyMeters: 2000 } });
 
     expect(await screen.findByText('Your location is approximate')).toBeVisible();
   });

@@ -1,15 +1,15 @@
-import { computeDistanceMetres, estimateWalkingMinutes, formatDistance } from './distance';
+import { computeDistanceMeters, estimateWalkingMinutes, formatDistance } from './distance';
 
-describe('computeDistanceMetres', () => {
+describe('computeDistanceMeters', () => {
   it('measures London to Paris as 344 km', () => {
     const london = { lat: 51.5074, lng: -0.1278 };
     const paris = { lat: 48.8566, lng: 2.3522 };
 
-    expect(Math.round(computeDistanceMetres(london, paris) / 1000)).toBe(344);
+    expect(Math.round(computeDistanceMeters(london, paris) / 1000)).toBe(344);
   });
 
   it('measures across the 180th meridian', () => {
-    const distance = computeDistanceMetres({ lat: 0, lng: 179.999 }, { lat: 0, lng: -179.999 });
+    const distance = computeDistanceMeters({ lat: 0, lng: 179.999 }, { lat: 0, lng: -179.999 });
 
     expect(Math.round(distance)).toBe(222);
   });

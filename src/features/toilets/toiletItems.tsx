@@ -21,15 +21,15 @@ import { useOpenDirections } from './useMapsActions';
 export interface ToiletItemProps {
   toilet: NearbyToilet;
   /** Undefined when there is no position to measure from. */
-  distanceMetres?: number;
+  distanceMeters?: number;
 }
 
 /** Returns, for example, ["4 min walk", "250 m"], without the parts that don't apply. */
-function useDistanceLabels(distanceMetres: number | undefined): string[] {
+function useDistanceLabels(distanceMeters: number | undefined): string[] {
   const [locale] = useLocales();
-  if (distanceMetres === undefined) return [];
-  const distance = formatDistance(distanceMetres, locale);
-  const minutes = estimateWalkingMinutes(distanceMetres);
+  if (distanceMeters === undefined) return [];
+  const distance = formatDistance(distanceMeters, locale);
+  const minutes = estimateWalkingMinutes(distanceMeters);
   return minutes === null ? [`${distance} away`] : [`${minutes} min walk`, distance];
 }
 
@@ -59,12 +59,12 @@ function ToiletDetails({
 export function NearestToiletCard({
   title,
   toilet,
-  distanceMetres,
+  distanceMeters,
 }: ToiletItemProps & { title: string }) {
   const openDirections = useOpenDirections(toilet);
-  const [headline, distance] = useDistanceLabels(distanceMetres);
+  const [headline, distance] = useDistanceLabels(distanceMeters);
   // The distance is 0 when the user searched for this toilet by name.
-  const isAtOrigin = distanceMetres === 0;
+  const isAtOrigin = distanceMeters === 0;
   return (
     <Card tone="selected" gap="md">
       <Column gap="xs">
@@ -94,9 +94,9 @@ export function NearestToiletCard({
   );
 }
 
-export function ToiletRow({ toilet, distanceMetres }: ToiletItemProps) {
+export function ToiletRow({ toilet, distanceMeters }: ToiletItemProps) {
   const openDirections = useOpenDirections(toilet);
-  const distanceLabels = useDistanceLabels(distanceMetres);
+  const distanceLabels = useDistanceLabels(distanceMeters);
   return (
     <Touchable accessibilityHint="Opens directions" onPress={openDirections} style={styles.row}>
       <Column isFlexible gap="xxs">

@@ -1,10 +1,11 @@
+import { computeMean } from '@/features/symptoms';
 import { formatDate } from '@/time/format';
 import type { LocalDate } from '@/time/localDate';
 
 import { buildSeverityChart } from './severityChart';
 import { buildSymptomCharts } from './symptomCharts';
 import { type DateRange, formatRange } from '../dateRange';
-import { computeMean, type Statistics } from '../findings/statistics';
+import type { Statistics } from '../findings/statistics';
 import { buildSummary } from '../findings/summary';
 import type { Block } from '../layout/pagination';
 import { buildParagraph, buildSection, escapeHtml, truncateToWidth } from '../layout/text';

@@ -29,10 +29,6 @@ export interface Statistics {
   stoolForms: number[];
 }
 
-export function computeMean(values: number[]): number | null {
-  return values.length > 0 ? values.reduce((sum, value) => sum + value) / values.length : null;
-}
-
 function listFlares(entries: LogEntry[]): Flare[] {
   return entries.filter((entry) => entry.collection === 'flares').map(({ record }) => record);
 }
