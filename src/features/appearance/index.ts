@@ -1,1 +1,1 @@
-export { type Appearance, AppearanceProvider, useAppearance } from './AppearanceProvider';
+export { AppearanceProvider, useAppearance } from './AppearanceProvider';

@@ -1,4 +1,4 @@
-export { type Contents, type MealText, resolveContents } from './contents';
+export { type MealText, resolveContents } from './contents';
 export {
   buildFoodIndex,
   EMPTY_FOOD_INDEX,
@@ -10,7 +10,7 @@ export {
 export { searchFoods } from './foodSearch';
 export { containsTrigger } from './triggerMatching';
 export { normalizePhrase } from './words';
-export { FODMAP_GROUP_IDS, FODMAP_GROUPS, type FodmapGroup } from './fodmapGroups';
+export { FODMAP_GROUP_IDS, FODMAP_GROUPS } from './fodmapGroups';
 export { LevelBadge } from './LevelBadge';
 export { getMealArtwork } from './mealArtwork';
 export { useCatalog } from './useCatalog';
