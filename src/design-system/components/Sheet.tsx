@@ -15,11 +15,11 @@ import {
   useState,
 } from 'react';
 import {
-  Dimensions,
   Keyboard,
   Pressable,
   StyleSheet,
   TextInput,
+  useWindowDimensions,
   View,
   type ViewProps,
 } from 'react-native';
@@ -67,6 +67,7 @@ export function Sheet(props: SheetProps) {
   const styles = useStyles();
   const appearance = useSheetAppearance();
   const insets = useSafeAreaInsets();
+  const windowHeight = useWindowDimensions().height;
   const sheetInput = use(SheetInputContext);
   const [footerHeight, setFooterHeight] = useState(0);
   const scrollProps = useFocusedFieldScroll(footerHeight);
@@ -82,14 +83,6 @@ export function Sheet(props: SheetProps) {
       Keyboard.dismiss();
     };
   }, []);
-
-  // The library leaves the sheet where it is when a window resize makes it fill the screen.
-  const windowHeightRef = useRef(Dimensions.get('window').height);
-  function followWindowResize() {
-    const { height } = Dimensions.get('window');
-    if (height !== windowHeightRef.current) modalRef.current?.expand();
-    windowHeightRef.current = height;
-  }
 
   async function requestClose() {
     if (!isDirty || (await confirmDiscard())) onClose();
@@ -133,7 +126,9 @@ export function Sheet(props: SheetProps) {
       {...appearance}
       accessible={false}
       stackBehavior="push"
-      topInset={insets.top + spacing.sm}
+      topInset={insets.top}
+      // Without the gap, a full sheet is at position 0, which the library ignores after a resize.
+      maxDynamicContentSize={windowHeight - insets.top - spacing.sm}
       containerComponent={renderLayer}
       backdropComponent={renderBackdrop}
       enableContentPanningGesture={isContentDraggable}
@@ -147,7 +142,6 @@ export function Sheet(props: SheetProps) {
           aria-modal
           aria-label={title}
           onAccessibilityEscape={requestClose}
-          onLayout={followWindowResize}
           style={styles.body}
         >
           <BottomSheetScrollView {...scrollProps} keyboardShouldPersistTaps="handled">
