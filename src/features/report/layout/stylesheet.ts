@@ -31,7 +31,7 @@ body {
   width: ${width}pt; color: ${printColors.text}; white-space: nowrap;
   font-family: 'Helvetica Neue', Roboto, Helvetica, Arial, sans-serif; font-variant-ligatures: no-common-ligatures;
 }
-.page { height: ${height - BOTTOM_MARGIN}pt; padding: ${TOP_MARGIN}pt ${(width - CONTENT_WIDTH) / 2}pt 0; overflow: hidden; background: #fff; }
+.page { height: ${height - BOTTOM_MARGIN}pt; padding: ${TOP_MARGIN}pt ${(width - CONTENT_WIDTH) / 2}pt 0; overflow: hidden; background: ${printColors.page}; }
 .page + .page { page-break-before: always; }
 main { height: ${getContentHeight(paper)}pt; }
 main > div { display: flex; flex-direction: column; justify-content: flex-end; }
@@ -64,7 +64,7 @@ header { height: 100%; padding-bottom: 7pt; border-bottom: 1.5pt solid ${printCo
 svg { display: block; flex: none; overflow: visible; fill: ${printColors.text}; font-size: 8.5px; }
 svg .axis { fill: ${printColors.secondary}; font-size: 7px; }
 svg .count { font-size: 7.5px; font-weight: 700; }
-svg .bar { fill: #3a3a3a; }
+svg .bar { fill: ${printColors.graphic}; }
 svg .track { fill: ${printColors.fill}; }
 svg .grid { fill: ${printColors.border}; }
 
