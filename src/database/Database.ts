@@ -15,7 +15,8 @@ export class Database implements SqlRunner {
 
   static async open(connection: SqlConnection, migrations = MIGRATIONS): Promise<Database> {
     const database = new Database(connection);
-    // Applies to a new file only. A pull writes to every page of the id index, so fewer are faster.
+    // Random ids make a pull write every page of the primary key index, so larger pages mean fewer
+    // writes. The pragma affects only a new file.
     await connection.execAsync('PRAGMA page_size = 16384');
     const [row] = await database.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
     for (let version = row?.user_version ?? 0; version < migrations.length; version++) {
