@@ -2,6 +2,8 @@ import type { Locator } from '@playwright/test';
 
 import { buildRecord, expect, test } from '../support';
 
+const SETTLE_DURATION_MS = 1500;
+
 /** Returns the vertical distance between two elements, which is negative if they overlap. */
 async function measureGap(upper: Locator, lower: Locator) {
   const [upperBox, lowerBox] = [await upper.boundingBox(), await lower.boundingBox()];
@@ -39,4 +41,15 @@ test("a toast clears the log sheet's button", async ({ phone, page }) => {
 
   const toast = page.getByRole('status').filter({ hasText: 'Porridge logged' });
   expect(await measureGap(toast, phone.getControl('Open log'))).toBeGreaterThan(0);
+});
+
+test('an edited flare sheet stays open when the window shrinks', async ({ phone, page }) => {
+  await phone.launchWithAccount();
+  await phone.pressControl('Flare');
+  await phone.pressControl('Severity 6', 'radio');
+
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.waitForTimeout(SETTLE_DURATION_MS);
+
+  await expect(phone.getControl('Severity 6', 'radio')).toBeChecked();
 });
